@@ -1,0 +1,139 @@
+import type { Instrument } from '../../engine/instrument';
+import { isQuoteExpired, type Quote } from '../../engine/quote';
+import { toMarketError } from '../../market/MarketError';
+import { createQuoteCache } from '../../storage/quoteCache';
+import { createStore, type ReadableStore } from '../store';
+import { isInstrumentCurrent, type MarketContext } from './marketContext';
+import { getQuoteEntry, type QuoteEntries, type QuoteEntry } from './quoteEntry';
+import { addRollingChange, loadRollingChangeSeries } from './rollingChange';
+import type { SeriesStore } from './seriesStore';
+
+/** The last price of each instrument. No method rejects: a failure is recorded in the entry. */
+export interface QuoteStore extends ReadableStore<QuoteEntries> {
+  getQuote: (instrumentId: string) => Quote | null;
+  loadCache: () => Promise<void>;
+  saveCache: () => Promise<void>;
+  /**
+   * Resolves to the newly fetched quote, or null when there is none. The calls of one tick share
+   * bulk requests, and a second call for an instrument joins the pending one.
+   */
+  refreshQuote: (instrument: Instrument) => Promise<Quote | null>;
+  /** Refreshes each instrument, then saves the cache. */
+  refreshQuotes: (instruments: readonly Instrument[]) => Promise<void>;
+  markExpiredQuotes: () => void;
+  /** Drops the quotes of every instrument outside `instrumentIds`. */
+  pruneQuotes: (instrumentIds: readonly string[]) => Promise<void>;
+}
+
+/** OKX can return an older ticker after a newer one. */
+function isOutOfOrder(quote: Quote, { quote: previous, isStale }: QuoteEntry): boolean {
+  return !isStale && previous?.source === quote.source && quote.serverTime < previous.serverTime;
+}
+
+export function createQuoteStore(context: MarketContext, series: SeriesStore): QuoteStore {
+  const { services, clock, gateway, userData } = context;
+  const { getState, setState, subscribe } = createStore<QuoteEntries>(new Map());
+  const cache = createQuoteCache(services);
+  const pendingRequests = new Map<string, Promise<Quote | null>>();
+
+  const getEntry = (instrumentId: string): QuoteEntry => getQuoteEntry(getState(), instrumentId);
+
+  function setEntry(instrumentId: string, entry: QuoteEntry): void {
+    setState(new Map(getState()).set(instrumentId, entry));
+  }
+
+  async function loadCache(): Promise<void> {
+    const stored = await cache.read();
+    if (!stored) return;
+    clock.setServerTime(Date.now() + stored.clockOffsetMs);
+    const entries = stored.quotes.map(({ instrumentId, quote }): [string, QuoteEntry] => [
+      instrumentId,
+      { quote, error: null, isStale: isQuoteExpired(quote, Date.now()) },
+    ]);
+    setState(new Map(entries));
+  }
+
+  function saveCache(): Promise<void> {
+    const quotes = [...getState()].flatMap(([instrumentId, { quote }]) =>
+      quote ? [{ instrumentId, quote }] : [],
+    );
+    return cache.write({ clockOffsetMs: clock.getServerTime() - Date.now(), quotes });
+  }
+
+  function updateRollingChange(instrumentId: string): void {
+    const entry = getEntry(instrumentId);
+    const quote = entry.quote && addRollingChange(entry.quote, instrumentId, series);
+    if (quote !== entry.quote) setEntry(instrumentId, { ...entry, quote });
+  }
+
+  function acceptQuote(instrument: Instrument, fetchedQuote: Quote): Quote | null {
+    if (!isInstrumentCurrent(userData, instrument)) return null;
+    if (isOutOfOrder(fetchedQuote, getEntry(instrument.id))) return null;
+    const quote = addRollingChange(fetchedQuote, instrument.id, series);
+    setEntry(instrument.id, { quote, error: null, isStale: false });
+    if (fetchedQuote.changePct === null && services.appLifecycle.isForeground()) {
+      void loadRollingChangeSeries(quote, instrument, series, () =>
+        updateRollingChange(instrument.id),
+      );
+    }
+    return quote;
+  }
+
+  function recordFailure(instrument: Instrument, error: unknown): null {
+    if (!isInstrumentCurrent(userData, instrument)) return null;
+    const { quote } = getEntry(instrument.id);
+    const marketError = toMarketError(error, instrument.primarySource);
+    setEntry(instrument.id, { quote, error: marketError, isStale: quote !== null });
+    return null;
+  }
+
+  function refreshQuote(instrument: Instrument): Promise<Quote | null> {
+    const requestKey = `${instrument.primarySource}:${instrument.id}`;
+    const pendingRequest = pendingRequests.get(requestKey);
+    if (pendingRequest) return pendingRequest;
+
+    const request = gateway
+      .fetchQuote(instrument, context.getFallbackOptions(instrument.id))
+      .then(
+        (quote) => acceptQuote(instrument, quote),
+        (error: unknown) => recordFailure(instrument, error),
+      )
+      .finally(() => pendingRequests.delete(requestKey));
+    pendingRequests.set(requestKey, request);
+    return request;
+  }
+
+  async function refreshQuotes(instruments: readonly Instrument[]): Promise<void> {
+    const quotes = await Promise.all(instruments.map(refreshQuote));
+    if (quotes.some((quote) => quote !== null)) await saveCache();
+  }
+
+  function markExpiredQuotes(): void {
+    const expiredEntries = [...getState()]
+      .filter(([, { quote, isStale }]) => !isStale && quote && isQuoteExpired(quote, Date.now()))
+      .map(([instrumentId, entry]): [string, QuoteEntry] => [
+        instrumentId,
+        { ...entry, isStale: true },
+      ]);
+    if (expiredEntries.length > 0) setState(new Map([...getState(), ...expiredEntries]));
+  }
+
+  async function pruneQuotes(instrumentIds: readonly string[]): Promise<void> {
+    const retainedEntries = [...getState()].filter(([id]) => instrumentIds.includes(id));
+    if (retainedEntries.length === getState().size) return;
+    setState(new Map(retainedEntries));
+    await saveCache();
+  }
+
+  return {
+    getState,
+    subscribe,
+    getQuote: (instrumentId) => getEntry(instrumentId).quote,
+    loadCache,
+    saveCache,
+    refreshQuote,
+    refreshQuotes,
+    markExpiredQuotes,
+    pruneQuotes,
+  };
+}
