@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
+
+export function AddInstrumentScreen(): ReactNode {
+  return <ScrollScreen header={<ScreenHeader title="AddInstrument" />} />;
+}
