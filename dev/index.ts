@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import { startApp } from './appInstance';
+import { DevRoot } from './DevRoot';
+
+void startApp();
+registerRootComponent(DevRoot);

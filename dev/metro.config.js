@@ -1,0 +1,9 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// Without the repository root, Metro does not detect edits in src/.
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;

@@ -1,0 +1,42 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { openApp, WINDOW_SIZES } from './app';
+
+const ANIMATION_SETTLE_MS = 800;
+const THEME_SETTLE_MS = 250;
+
+type CaptureState = (stateName: string) => Promise<void>;
+
+/**
+ * Runs `scenario` at each window size. Each `captureState` call saves a light and a dark image as
+ * `screenshots/<size>/<stateName>-<scheme>.png`. An error in the console fails the scenario.
+ */
+export function captureStates(
+  title: string,
+  scenario: (page: Page, captureState: CaptureState) => Promise<void>,
+) {
+  for (const size of Object.values(WINDOW_SIZES)) {
+    const sizeName = `${size.width}x${size.height}`;
+
+    test(`${title} at ${sizeName}`, async ({ page }) => {
+      const consoleErrors: string[] = [];
+      page.on('pageerror', (error) => consoleErrors.push(error.message));
+      page.on('console', (message) => {
+        if (message.type() === 'error') consoleErrors.push(message.text());
+      });
+      await openApp(page, size);
+
+      await scenario(page, async (stateName) => {
+        await page.waitForTimeout(ANIMATION_SETTLE_MS);
+        for (const colorScheme of ['dark', 'light'] as const) {
+          await page.emulateMedia({ colorScheme });
+          await page.waitForTimeout(THEME_SETTLE_MS);
+          const path = `screenshots/${sizeName}/${stateName}-${colorScheme}.png`;
+          await page.screenshot({ path, clip: { x: 0, y: 0, ...size } });
+        }
+      });
+
+      expect(consoleErrors).toEqual([]);
+    });
+  }
+}
