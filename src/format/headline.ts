@@ -1,15 +1,15 @@
 import { MIN_ANALYSIS_CANDLE_COUNT, type AnalysisResult } from '../engine/analysis/analyzeCandles';
 import { findFormingStructure } from '../engine/analysis/structure';
 import { getRsiZone } from '../engine/indicators/rsi';
+import type { WordingContext } from './analysisClauses';
 import { CLOUD_POSITION_LABELS, TREND_ADJECTIVES } from './labels';
-import type { SummaryContext } from './summary';
 import { capitalizeText, formatCount } from './text';
 import { formatShortBarDuration } from './time';
 
 /** A cross up to this many bars old is the most notable fact of a summary line. */
 const RECENT_CROSS_BAR_COUNT = 12;
 
-type LineContext = Pick<SummaryContext, 'timeframe' | 'hasSessionGaps'>;
+type LineContext = Pick<WordingContext, 'timeframe' | 'hasSessionGaps'>;
 
 function describeStructure(analysis: AnalysisResult): string {
   if (analysis.structure !== 'neutral') return `${analysis.structure} structure`;
@@ -47,4 +47,15 @@ export const SHORT_HISTORY_TITLE = 'Not enough history';
 /** Returns "41 of 78 candles", the detail that follows `SHORT_HISTORY_TITLE`. */
 export function formatHistoryProgress(closedCandleCount: number): string {
   return `${closedCandleCount} of ${MIN_ANALYSIS_CANDLE_COUNT} candles`;
+}
+
+/** Returns the sentences that replace the summary when there are too few candles. */
+export function formatShortHistoryMessage(
+  closedCandleCount: number,
+  { isReplay }: Pick<WordingContext, 'isReplay'>,
+): string {
+  const requirement = `The cloud and the score need ${MIN_ANALYSIS_CANDLE_COUNT} closed candles`;
+  return isReplay
+    ? `${requirement}, and the chart has ${closedCandleCount} up to this one. Try a later candle.`
+    : `${requirement}, and this chart has ${closedCandleCount} so far. Another timeframe may have enough.`;
 }

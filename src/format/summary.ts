@@ -1,66 +1,35 @@
 import type { AnalysisResult } from '../engine/analysis/analyzeCandles';
 import { getCloudPosition, type CloudPosition } from '../engine/analysis/cloud';
-import { getComparison, type Comparison } from '../engine/analysis/comparison';
-import type { Momentum } from '../engine/analysis/momentum';
-import { findFormingStructure, type StructureCondition } from '../engine/analysis/structure';
+import { getComparison } from '../engine/analysis/comparison';
 import { getRsiZone } from '../engine/indicators/rsi';
 import { TIMEFRAMES, type Timeframe } from '../engine/timeframe';
+import {
+  describeCloudTwist,
+  describeCross,
+  describeFormingStructure,
+  describePriceMove,
+  describeTrend,
+  formatSentence,
+  getTense,
+  TREND_WORDS,
+  type WordingContext,
+} from './analysisClauses';
 import { TIMEFRAME_LABELS, TREND_ADJECTIVES } from './labels';
-import { capitalizeText, formatCount, formatList } from './text';
-import { formatBarDuration } from './time';
+import { formatList } from './text';
 
-export interface SummaryContext {
-  timeframe: Timeframe;
-  /** True for stocks, whose bars skip closed sessions: ages are then given in bars, not in time. */
-  hasSessionGaps: boolean;
-  /** The current price; null when it is stale or when an earlier bar is described. */
+const MAX_SENTENCE_COUNT = 5;
+
+/** A replay ignores `livePrice` and `cloudPositions`, which were unknown at the earlier bar. */
+export interface SummaryContext extends WordingContext {
+  /** The current price; null when it is stale. */
   livePrice: number | null;
-  /** The cloud position of each loaded timeframe; empty when an earlier bar is described. */
+  /** The current cloud position of each loaded timeframe. */
   cloudPositions: Partial<Record<Timeframe, CloudPosition>>;
 }
 
-const TREND_CLAUSES: Record<CloudPosition, string> = {
-  above: 'Price closed above the cloud, so the trend is up',
-  inside: 'Price closed inside the cloud, so there is no clear trend',
-  below: 'Price closed below the cloud, so the trend is down',
-};
-
-/** Indexed by the side of Tenkan, because the same momentum reads differently in a rise and a fall. */
-const MOMENTUM_CLAUSES: Record<Comparison, Record<Momentum, string>> = {
-  above: {
-    strengthening: 'momentum is strengthening as the rise speeds up',
-    weakening: 'momentum is weakening as the rise slows',
-    flat: 'upward momentum is flat',
-  },
-  equal: {
-    strengthening: 'momentum is strengthening as the fall levels off',
-    weakening: 'momentum is weakening as the rise levels off',
-    flat: 'momentum is flat, with no direction',
-  },
-  below: {
-    strengthening: 'momentum is strengthening as the fall slows',
-    weakening: 'momentum is weakening as the fall speeds up',
-    flat: 'downward momentum is flat',
-  },
-};
-
-const CONDITION_PHRASES: Record<StructureCondition, (side: string) => string> = {
-  cloudPosition: (side) => `a close ${side} the cloud`,
-  tenkanVsKijun: (side) => `Tenkan ${side} Kijun`,
-  laggingVsPrice: (side) => `the lagging line ${side} past price`,
-};
-
-function describeTrend(analysis: AnalysisResult): string {
-  const trendClause = TREND_CLAUSES[analysis.cloudPosition];
-  const forming = findFormingStructure(analysis);
-  if (!forming) return `${trendClause}.`;
-  const side = forming.structure === 'bullish' ? 'above' : 'below';
-  const missingPhrase = CONDITION_PHRASES[forming.missingCondition](side);
-  return `${trendClause}; a ${forming.structure} structure is forming and only lacks ${missingPhrase}.`;
-}
-
-function describeLiveMove(analysis: AnalysisResult, livePrice: number | null): string | null {
-  if (livePrice === null) return null;
+function describeLiveMove(analysis: AnalysisResult, context: SummaryContext): string | null {
+  const { livePrice, isReplay } = context;
+  if (isReplay || livePrice === null) return null;
   const moves: string[] = [];
   const cloudPosition = getCloudPosition(livePrice, analysis.spanA, analysis.spanB);
   if (cloudPosition !== analysis.cloudPosition) moves.push(`${cloudPosition} the cloud`);
@@ -68,78 +37,59 @@ function describeLiveMove(analysis: AnalysisResult, livePrice: number | null): s
   if (priceVsKijun !== 'equal' && priceVsKijun !== analysis.priceVsKijun) {
     moves.push(`${priceVsKijun} Kijun`);
   }
-  return moves.length > 0 ? `Since that close, price has moved ${formatList(moves)}.` : null;
+  return moves.length > 0 ? `since the close, price has moved ${formatList(moves)}` : null;
 }
 
-function formatBarSpan(barCount: number, { timeframe, hasSessionGaps }: SummaryContext): string {
-  return hasSessionGaps ? formatCount(barCount, 'bar') : formatBarDuration(barCount, timeframe);
-}
-
-function describeCrossAndMomentum(analysis: AnalysisResult, context: SummaryContext): string {
-  const momentumClause = MOMENTUM_CLAUSES[analysis.tenkanVsKijun][analysis.momentum];
-  if (!analysis.lastCross) return `Tenkan has not crossed Kijun recently, and ${momentumClause}.`;
-  const { type, barsAgo } = analysis.lastCross;
-  const age = barsAgo === 0 ? 'on that candle' : `${formatBarSpan(barsAgo, context)} ago`;
-  return `Tenkan crossed ${type === 'bull' ? 'above' : 'below'} Kijun ${age}, and ${momentumClause}.`;
-}
-
-function describeRsi({ rsi, divergence }: AnalysisResult): string {
+function describeRsi({ rsi, divergence }: AnalysisResult, context: SummaryContext): string | null {
   const zone = getRsiZone(rsi);
-  if (!divergence) {
-    return zone === 'neutral'
-      ? 'RSI is neither overbought nor oversold.'
-      : `RSI is ${zone} at ${Math.round(rsi)}.`;
-  }
-  const pattern =
-    divergence === 'bull'
-      ? 'Price made a lower low while RSI made a higher one'
-      : 'Price made a higher high while RSI made a lower one';
-  const zoneClause = zone === 'neutral' ? '' : `, with RSI ${zone}`;
-  return `${pattern}: a ${TREND_ADJECTIVES[divergence]} divergence${zoneClause}.`;
-}
-
-function describeCloudGroup(timeframes: readonly Timeframe[], position: CloudPosition): string {
-  const names = formatList(timeframes.map((timeframe) => TIMEFRAME_LABELS[timeframe]));
-  return `${position} the cloud on ${names}`;
+  const zoneClause =
+    zone === 'neutral' ? null : `RSI ${getTense(context).is} ${zone} at ${Math.round(rsi)}`;
+  if (!divergence) return zoneClause;
+  const divergenceName = `a ${TREND_ADJECTIVES[divergence]} divergence`;
+  if (zoneClause) return `${zoneClause}, with ${divergenceName}`;
+  const extreme = divergence === 'bull' ? 'lower low' : 'higher high';
+  return `price made a ${extreme} but RSI did not: ${divergenceName}`;
 }
 
 function describeOtherTimeframes(analysis: AnalysisResult, context: SummaryContext): string | null {
-  const findTimeframes = (position: CloudPosition): Timeframe[] =>
-    TIMEFRAMES.filter(
-      (timeframe) =>
-        timeframe !== context.timeframe && context.cloudPositions[timeframe] === position,
-    );
-  const agreeingTimeframes = findTimeframes(analysis.cloudPosition);
-  const disagreements = (['above', 'inside', 'below'] as const)
-    .filter(
-      (position) => position !== analysis.cloudPosition && findTimeframes(position).length > 0,
-    )
-    .map((position) => describeCloudGroup(findTimeframes(position), position));
-
-  const clauses: string[] = [];
-  if (agreeingTimeframes.length > 0) {
-    clauses.push(`also ${describeCloudGroup(agreeingTimeframes, analysis.cloudPosition)}`);
-  }
-  if (disagreements.length > 0) clauses.push(formatList(disagreements));
-  return clauses.length > 0 ? `price is ${clauses.join(', but ')}` : null;
+  if (context.isReplay) return null;
+  const otherTimeframes = TIMEFRAMES.filter((timeframe) => timeframe !== context.timeframe);
+  // The timeframes that agree come first.
+  const positions = new Set<CloudPosition>([analysis.cloudPosition, 'above', 'below', 'inside']);
+  const [firstTrend, ...otherTrends] = [...positions].flatMap((position) => {
+    const labels = otherTimeframes
+      .filter((timeframe) => context.cloudPositions[timeframe] === position)
+      .map((timeframe) => TIMEFRAME_LABELS[timeframe]);
+    if (labels.length === 0) return [];
+    const trend = `${TREND_WORDS[position]} on ${formatList(labels)}`;
+    return position === analysis.cloudPosition ? `also ${trend}` : trend;
+  });
+  if (!firstTrend) return null;
+  const contrast = otherTrends.length > 0 ? `, but ${formatList(otherTrends)}` : '';
+  return `the trend is ${firstTrend}${contrast}`;
 }
 
-function describeCloudContext(analysis: AnalysisResult, context: SummaryContext): string | null {
-  const { cloudTwist } = analysis;
-  const twistClause = cloudTwist && `the cloud ahead turns ${TREND_ADJECTIVES[cloudTwist.color]}`;
-  const clauses = [describeOtherTimeframes(analysis, context), twistClause].filter(
-    (clause) => clause !== null,
-  );
-  return clauses.length > 0 ? `${capitalizeText(clauses.join('; '))}.` : null;
+/** Gives each clause its own sentence while the limit allows; after that, a group shares one. */
+function composeSentences(clauseGroups: readonly (string | null)[][]): string[] {
+  const groups = clauseGroups
+    .map((clauses) => clauses.filter((clause) => clause !== null))
+    .filter((clauses) => clauses.length > 0);
+  let spareSentenceCount = MAX_SENTENCE_COUNT - groups.length;
+  return groups.flatMap((clauses) => {
+    spareSentenceCount -= clauses.length - 1;
+    return spareSentenceCount >= 0
+      ? clauses.map(formatSentence)
+      : formatSentence(clauses.join(', and '));
+  });
 }
 
 /** Returns three to five sentences, most important first. The caller adds `NOT_ADVICE_LINE`. */
 export function formatSummary(analysis: AnalysisResult, context: SummaryContext): string[] {
-  return [
-    describeTrend(analysis),
-    describeLiveMove(analysis, context.livePrice),
-    describeCrossAndMomentum(analysis, context),
-    describeRsi(analysis),
-    describeCloudContext(analysis, context),
-  ].filter((sentence) => sentence !== null);
+  return composeSentences([
+    [describeTrend(analysis, context), describeFormingStructure(analysis, context)],
+    [describeLiveMove(analysis, context)],
+    [describeCross(analysis, context), describePriceMove(analysis, context)],
+    [describeRsi(analysis, context)],
+    [describeCloudTwist(analysis, context), describeOtherTimeframes(analysis, context)],
+  ]);
 }

@@ -1,0 +1,137 @@
+import type { AnalysisResult, LastCross } from '../engine/analysis/analyzeCandles';
+import { findFormingStructure } from '../engine/analysis/structure';
+import { calculateChangePct } from '../engine/numbers';
+import type { TrendDirection } from '../engine/userData';
+import { getPriceMove, getTense, type WordingContext } from './analysisClauses';
+import { TREND_ADJECTIVES } from './labels';
+import type { Locale } from './locale';
+import { formatNumber, formatPercent, type ChangeTone } from './numbers';
+import { capitalizeText, formatCount } from './text';
+
+export type AnalysisItemId =
+  'structure' | 'cloud' | 'kijun' | 'cross' | 'momentum' | 'divergence' | 'score';
+
+export interface AnalysisItem {
+  title: string;
+  value: string;
+  /** The score is `accent`, because it is neither a gain nor a loss. */
+  tone: ChangeTone | 'accent';
+  detail: string | null;
+}
+
+export interface ItemContext extends WordingContext {
+  locale: Locale;
+}
+
+const STATE_TONES = {
+  above: 'gain',
+  bull: 'gain',
+  bullish: 'gain',
+  strengthening: 'gain',
+  below: 'loss',
+  bear: 'loss',
+  bearish: 'loss',
+  weakening: 'loss',
+  inside: 'neutral',
+  equal: 'neutral',
+  neutral: 'neutral',
+  flat: 'neutral',
+} as const;
+
+export function formatRsi(rsi: number, locale: Locale): string {
+  return formatNumber(rsi, locale, { maxDecimals: 1 });
+}
+
+function formatStructureDetail(analysis: AnalysisResult): string {
+  if (analysis.structure !== 'neutral') return '3 of 3 signs';
+  const forming = findFormingStructure(analysis);
+  return forming ? `2 of 3 ${forming.structure} signs` : 'No clear direction';
+}
+
+function formatStructureItem(analysis: AnalysisResult): AnalysisItem {
+  return {
+    title: 'Structure',
+    value: findFormingStructure(analysis) ? 'Forming' : capitalizeText(analysis.structure),
+    tone: STATE_TONES[analysis.structure],
+    detail: formatStructureDetail(analysis),
+  };
+}
+
+function formatCloudItem({ cloudPosition, cloudColor, cloudTwist }: AnalysisResult): AnalysisItem {
+  return {
+    title: 'Cloud',
+    value: `Price ${cloudPosition}`,
+    tone: STATE_TONES[cloudPosition],
+    detail: cloudTwist
+      ? `Turning ${TREND_ADJECTIVES[cloudTwist.color]}`
+      : `${capitalizeText(TREND_ADJECTIVES[cloudColor])} cloud`,
+  };
+}
+
+function formatKijunItem(analysis: AnalysisResult, { locale }: ItemContext): AnalysisItem {
+  return {
+    title: 'Price vs Kijun',
+    value: capitalizeText(analysis.priceVsKijun),
+    tone: STATE_TONES[analysis.priceVsKijun],
+    detail: formatPercent(calculateChangePct(analysis.kijun, analysis.close), locale),
+  };
+}
+
+function formatDirection(direction: TrendDirection | null): Pick<AnalysisItem, 'value' | 'tone'> {
+  if (!direction) return { value: 'None', tone: 'neutral' };
+  return { value: capitalizeText(TREND_ADJECTIVES[direction]), tone: STATE_TONES[direction] };
+}
+
+function formatCrossDetail({ pct, barsAgo }: LastCross, context: ItemContext): string {
+  const age = barsAgo === 0 ? 'new' : `${formatCount(barsAgo, 'bar')} ${getTense(context).ago}`;
+  return `Gap ${formatPercent(pct, context.locale)} · ${age}`;
+}
+
+function formatCrossItem({ lastCross }: AnalysisResult, context: ItemContext): AnalysisItem {
+  return {
+    title: 'Last cross',
+    ...formatDirection(lastCross && lastCross.type),
+    detail: lastCross && formatCrossDetail(lastCross, context),
+  };
+}
+
+function formatMomentumItem(analysis: AnalysisResult): AnalysisItem {
+  const move = getPriceMove(analysis);
+  return {
+    title: 'Momentum',
+    value: capitalizeText(analysis.momentum),
+    tone: STATE_TONES[analysis.momentum],
+    detail: move && capitalizeText(`${move.name} ${move.pace}`),
+  };
+}
+
+function formatDivergenceItem(analysis: AnalysisResult, { locale }: ItemContext): AnalysisItem {
+  return {
+    title: 'RSI divergence',
+    ...formatDirection(analysis.divergence),
+    detail: `RSI ${formatRsi(analysis.rsi, locale)}`,
+  };
+}
+
+function formatScoreItem({ score }: AnalysisResult): AnalysisItem {
+  return { title: 'Score', value: `${score} of 100`, tone: 'accent', detail: null };
+}
+
+const ITEM_FORMATTERS = {
+  structure: formatStructureItem,
+  cloud: formatCloudItem,
+  kijun: formatKijunItem,
+  cross: formatCrossItem,
+  momentum: formatMomentumItem,
+  divergence: formatDivergenceItem,
+  score: formatScoreItem,
+};
+
+/** Returns one row of "What the chart says". */
+export function formatAnalysisItem(
+  itemId: AnalysisItemId,
+  analysis: AnalysisResult,
+  context: ItemContext,
+): AnalysisItem {
+  return ITEM_FORMATTERS[itemId](analysis, context);
+}
