@@ -46,3 +46,13 @@ export function toMarketError(error: unknown, source: SourceId): MarketError {
   if (error instanceof MarketError) return error;
   return new MarketError('invalid_response', source, String(error), { cause: error });
 }
+
+/** Makes `request` reject only with a `MarketError`. */
+export function classifyRejection<Result>(
+  source: SourceId,
+  request: Promise<Result>,
+): Promise<Result> {
+  return request.catch((error: unknown) => {
+    throw toMarketError(error, source);
+  });
+}

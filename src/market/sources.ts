@@ -20,7 +20,7 @@ export interface Ticker {
   symbolId: string;
   /** Finite and positive. */
   price: number;
-  /** Rolling 24 h change in percent; null when the exchange reports none. */
+  /** Rolling 24 h change in percent, above −100; null when the exchange reports none. */
   changePct: number | null;
   /** Server time of this price, when the exchange reports one per ticker. */
   serverTime?: number;
@@ -29,6 +29,8 @@ export interface Ticker {
 export interface TickerResponse {
   /** The requested symbols that are trading. A symbol without a price is omitted. */
   tickers: readonly Ticker[];
+  /** The requested symbols whose row is malformed, so it is unknown whether they are trading. */
+  invalidSymbolIds?: readonly string[];
   serverTime: number;
 }
 
