@@ -1,4 +1,4 @@
-import type { AssetFilter } from './instrument';
+import type { AssetFilter, Instrument } from './instrument';
 import { buildPortfolio, type QuoteLookup } from './portfolio/portfolio';
 import type { UserData } from './userData';
 
@@ -17,6 +17,7 @@ export interface WidgetTotal {
 
 /** All positions in one instrument. Its figures are null without a price. */
 export interface WidgetRow {
+  kind: Instrument['kind'];
   symbol: string;
   currency: string;
   price: number | null;
@@ -55,6 +56,7 @@ export function buildWidgetSnapshot(
       excludedCount,
     })),
     topRows: topHoldings.map(({ instrument, quote, valuation }) => ({
+      kind: instrument.kind,
       symbol: instrument.base,
       currency: instrument.quote,
       price: quote?.price ?? null,
