@@ -8,6 +8,7 @@ export const STOCK_API_KEY_KEY = 'tenki.stockApiKey';
 
 export const QUOTE_CACHE_KEY = 'tenki.cache.quotes';
 export const WIDGET_SNAPSHOT_KEY = 'tenki.cache.widgetSnapshot';
+export const NOTIFICATION_PROMPT_KEY = 'tenki.cache.hasShownNotificationPrompt';
 export const SERIES_CACHE_KEY_PREFIX = 'tenki.cache.series.';
 
 export function getSymbolCacheKey(exchangeId: ExchangeId): string {
