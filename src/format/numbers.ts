@@ -51,7 +51,7 @@ export function formatNumber(
 }
 
 /** Returns the decimal count that shows `digitCount` significant digits of `value`. */
-function countSignificantDecimals(value: number | null, digitCount: number): number {
+export function countSignificantDecimals(value: number | null, digitCount: number): number {
   if (!value) return 0;
   const integerDigitCount = Math.floor(Math.log10(Math.abs(value))) + 1;
   return Math.min(MAX_DECIMAL_COUNT, Math.max(0, digitCount - integerDigitCount));
