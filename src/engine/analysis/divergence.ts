@@ -24,7 +24,7 @@ export interface DivergencePivots {
   second: Pivot;
 }
 
-interface Divergence {
+export interface Divergence {
   type: TrendDirection;
   pivots: DivergencePivots;
 }
