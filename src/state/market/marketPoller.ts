@@ -12,7 +12,7 @@ import type { MarketContext } from './marketContext';
 import type { QuoteStore } from './quoteStore';
 import type { SeriesStore } from './seriesStore';
 
-const LIST_POLL_INTERVAL_MS = MINUTE_MS;
+export const LIST_POLL_INTERVAL_MS = MINUTE_MS;
 const CHART_POLL_INTERVAL_MS = 30 * SECOND_MS;
 const DUE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 
