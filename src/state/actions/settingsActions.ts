@@ -1,6 +1,7 @@
 import { syncSignalCursors } from '../../engine/signalCursors';
 import { TIMEFRAMES, type Timeframe } from '../../engine/timeframe';
 import type { Settings, UserData } from '../../engine/userData';
+import { MarketError } from '../../market/MarketError';
 import type { Stores } from '../createStores';
 
 type SettingsStores = Pick<Stores, 'userData' | 'clock'>;
@@ -29,4 +30,31 @@ export function setSignalTimeframe(
     );
     return applySettings(data, { signalTimeframes }, clock.getServerTime());
   });
+}
+
+/** `unverified` means that the service gave no answer about the key, for the reason in `error`. */
+export type StockKeyTestResult =
+  { status: 'accepted' | 'rejected' } | { status: 'unverified'; error: MarketError };
+
+export async function testStockKey(
+  { gateway }: Pick<Stores, 'gateway'>,
+  apiKey: string,
+): Promise<StockKeyTestResult> {
+  try {
+    await gateway.testStockApiKey(apiKey);
+    return { status: 'accepted' };
+  } catch (error) {
+    if (!(error instanceof MarketError)) throw error;
+    return error.kind === 'invalid_key' ? { status: 'rejected' } : { status: 'unverified', error };
+  }
+}
+
+/** Saves `apiKey` unless the service rejects it, so that a typing error replaces no working key. */
+export async function saveStockKey(
+  stores: Pick<Stores, 'gateway' | 'stockKey'>,
+  apiKey: string,
+): Promise<StockKeyTestResult> {
+  const testResult = await testStockKey(stores, apiKey);
+  if (testResult.status !== 'rejected') await stores.stockKey.saveKey(apiKey);
+  return testResult;
 }

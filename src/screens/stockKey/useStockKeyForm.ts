@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useToast } from '../../components/Toast';
+import { describeMarketError } from '../../market/describeMarketError';
+import {
+  saveStockKey,
+  testStockKey,
+  type StockKeyTestResult,
+} from '../../state/actions/settingsActions';
+import { useStores } from '../../state/StoresProvider';
+import { playHaptic } from '../../theme/haptics';
+import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useSubmission } from '../shared/useSubmission';
+import { validateApiKeyField } from './apiKeyField';
+
+type StockKeyAction = 'test' | 'save';
+
+interface StockKeyForm {
+  text: string;
+  fieldError: string | null;
+  formError: string | null;
+  testResult: StockKeyTestResult | null;
+  runningAction: StockKeyAction | null;
+  changeText: (text: string) => void;
+  clearMessages: () => void;
+  /** Tests the entered key, or the saved one while the field is empty. */
+  submitTest: () => void;
+  submitSave: () => void;
+}
+
+function describeSave(testResult: StockKeyTestResult): string {
+  if (testResult.status !== 'unverified') return 'Key saved';
+  return `Key saved, but not tested. ${describeMarketError(testResult.error)}.`;
+}
+
+export function useStockKeyForm(): StockKeyForm {
+  const stores = useStores();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const submission = useSubmission();
+  const [text, setText] = useState('');
+  const [fieldError, setFieldError] = useState<string | null>(null);
+  const [testResult, setTestResult] = useState<StockKeyTestResult | null>(null);
+  const [lastAction, setLastAction] = useState<StockKeyAction | null>(null);
+  const hasInput = text.trim() !== '';
+  const closeForm = useDiscardGuard(hasInput);
+
+  function clearMessages(): void {
+    setFieldError(null);
+    setTestResult(null);
+    submission.clearError();
+  }
+
+  function validateInput(): string | null {
+    const { apiKey, error } = validateApiKeyField(text);
+    setFieldError(error);
+    return apiKey;
+  }
+
+  function showTestResult(result: StockKeyTestResult): void {
+    playHaptic(result.status === 'accepted' ? 'success' : 'warning');
+    setTestResult(result);
+  }
+
+  async function testKey(): Promise<void> {
+    const usesSavedKey = !hasInput && stores.stockKey.getState().status === 'saved';
+    const apiKey = usesSavedKey ? await stores.stockKey.readKey() : validateInput();
+    if (apiKey !== null) showTestResult(await testStockKey(stores, apiKey));
+  }
+
+  async function saveKey(): Promise<void> {
+    const apiKey = validateInput();
+    if (apiKey === null) return;
+    const result = await saveStockKey(stores, apiKey);
+    if (result.status === 'rejected') return showTestResult(result);
+    showToast({ message: describeSave(result) });
+    // The user can leave while the service is answering.
+    if (navigation.isFocused()) closeForm();
+  }
+
+  function submitAction(name: StockKeyAction, action: () => Promise<void>): void {
+    submission.submitAction(() => {
+      clearMessages();
+      setLastAction(name);
+      return action();
+    });
+  }
+
+  return {
+    text,
+    fieldError,
+    formError: submission.errorMessage,
+    testResult,
+    runningAction: submission.isSubmitting ? lastAction : null,
+    changeText: (nextText) => {
+      setText(nextText);
+      clearMessages();
+    },
+    clearMessages,
+    submitTest: () => submitAction('test', testKey),
+    submitSave: () => submitAction('save', saveKey),
+  };
+}
