@@ -11,6 +11,8 @@ interface ConfirmationRequest {
   figure?: ReactNode;
   title: string;
   message: string;
+  /** Drawn between the message and the buttons. */
+  details?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
 }
@@ -23,6 +25,7 @@ function Confirmation({
   figure,
   title,
   message,
+  details,
   confirmLabel,
   cancelLabel = 'Cancel',
   onAnswer,
@@ -38,6 +41,7 @@ function Confirmation({
           {message}
         </Text>
       </View>
+      {details}
       <Button label={confirmLabel} variant="destructive" onPress={() => onAnswer(true)} />
       <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
     </View>
