@@ -1,5 +1,5 @@
+import type { Lot } from '../engine/portfolio/lot';
 import type { Valuation } from '../engine/portfolio/valuation';
-import type { Position } from '../engine/userData';
 import type { Locale } from './locale';
 import {
   formatAmount,
@@ -26,7 +26,7 @@ export interface FormattedChange {
   tone: ChangeTone;
 }
 
-const MISSING_CHANGE: FormattedChange = { text: MISSING_VALUE, tone: 'neutral' };
+export const MISSING_CHANGE: FormattedChange = { text: MISSING_VALUE, tone: 'neutral' };
 
 /** Returns "48,706.25" without the currency code, the mask, or a dash for null. */
 export function formatValue(
@@ -38,7 +38,7 @@ export function formatValue(
 
 /** Returns "0.5 at 50,000.00", or "•••• at 50,000.00" with hidden amounts. */
 export function formatQuantityAtPrice(
-  { quantity, avgPrice }: Pick<Position, 'quantity' | 'avgPrice'>,
+  { quantity, avgPrice }: Lot,
   { locale, hideAmounts }: AmountOptions,
 ): string {
   const quantityText = hideAmounts ? HIDDEN_AMOUNT : formatExactNumber(quantity, locale);

@@ -35,6 +35,8 @@ export function createWidgetSync(
     );
     const json = JSON.stringify(snapshot);
     if (json === publishedJson) return;
+    // A failed publication can have updated some widgets, so the next one must not be skipped.
+    publishedJson = null;
     await widgetPublisher.publishSnapshot(snapshot);
     publishedJson = json;
   }

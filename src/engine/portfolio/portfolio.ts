@@ -1,8 +1,9 @@
-import { groups, index, min, sort } from 'd3-array';
+import { groups, min, sort } from 'd3-array';
 
 import type { AssetFilter, Instrument } from '../instrument';
 import type { Quote } from '../quote';
-import type { Position, UserData } from '../userData';
+import type { Position } from '../userData';
+import { groupPositionsByCurrency, type CurrencyGroup, type PositionData } from './currencyGroups';
 import { calculateValuation, sumValuations, type Valuation } from './valuation';
 
 /** All positions in one instrument. `quote` and `valuation` are null without a price. */
@@ -37,18 +38,21 @@ export interface Portfolio {
 
 export type QuoteLookup = (instrumentId: string) => Quote | null;
 
-function matchesFilter({ kind }: Instrument, filter: AssetFilter): boolean {
-  return filter === 'all' || kind === (filter === 'stocks' ? 'stock' : 'crypto');
-}
-
 function sumRows(rows: readonly PositionRow[]): Valuation | null {
   return sumValuations(rows.map((row) => row.valuation));
 }
 
-function createCurrencyTotal(currency: string, rows: PositionRow[]): CurrencyTotal {
+function createCurrencyTotal(
+  { currency, entries }: CurrencyGroup,
+  getQuote: QuoteLookup,
+): CurrencyTotal {
+  const rows = entries.map(({ position, instrument }): PositionRow => {
+    const quote = getQuote(instrument.id);
+    return { position, instrument, quote, valuation: quote && calculateValuation(position, quote) };
+  });
   const holdings = groups(rows, (row) => row.instrument).map(([instrument, instrumentRows]) => ({
     instrument,
-    quote: instrumentRows[0]!.quote,
+    quote: getQuote(instrument.id),
     valuation: sumRows(instrumentRows),
   }));
   return {
@@ -62,30 +66,13 @@ function createCurrencyTotal(currency: string, rows: PositionRow[]): CurrencyTot
 
 /** Values the positions that match `filter`. Currencies are never added to each other. */
 export function buildPortfolio(
-  { instruments, positions }: Pick<UserData, 'instruments' | 'positions'>,
+  data: PositionData,
   filter: AssetFilter,
   getQuote: QuoteLookup,
 ): Portfolio {
-  const instrumentsById = index(instruments, (instrument) => instrument.id);
-  const rows = positions
-    .map((position): PositionRow => {
-      // Stored user data is validated, so every position names an existing instrument.
-      const instrument = instrumentsById.get(position.instrumentId)!;
-      const quote = getQuote(instrument.id);
-      return {
-        position,
-        instrument,
-        quote,
-        valuation: quote && calculateValuation(position, quote),
-      };
-    })
-    .filter((row) => matchesFilter(row.instrument, filter));
-
-  const totals = groups(rows, (row) => row.position.currency).map(([currency, currencyRows]) =>
-    createCurrencyTotal(currency, currencyRows),
+  const totals = groupPositionsByCurrency(data, filter).map((group) =>
+    createCurrencyTotal(group, getQuote),
   );
-  return {
-    totals: sort(totals, (total) => -total.rows.length),
-    oldestPriceTime: min(rows, (row) => row.quote?.fetchedAt) ?? null,
-  };
+  const holdings = totals.flatMap((total) => total.holdings);
+  return { totals, oldestPriceTime: min(holdings, ({ quote }) => quote?.fetchedAt) ?? null };
 }

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
 import type { Quote } from '../quote';
-import type { Position } from '../userData';
+import { calculateCost, type Lot } from './lot';
 
 /** Amounts in one currency. */
 export interface Valuation {
@@ -20,13 +20,18 @@ function createValuation(cost: number, value: number, dayChange: number | null):
   return { cost, value, pnl, pnlPct: (pnl / cost) * 100, dayChange, dayChangePct };
 }
 
+/** A `changePct` that an exchange rounded to −100 determines no previous value. */
+function calculateDayChange(value: number, changePct: number | null): number | null {
+  if (changePct === null || changePct <= -100) return null;
+  return value - value / (1 + changePct / 100);
+}
+
 export function calculateValuation(
-  { quantity, avgPrice }: Pick<Position, 'quantity' | 'avgPrice'>,
+  lot: Lot,
   { price, changePct }: Pick<Quote, 'price' | 'changePct'>,
 ): Valuation {
-  const value = price * quantity;
-  const dayChange = changePct === null ? null : value - value / (1 + changePct / 100);
-  return createValuation(avgPrice * quantity, value, dayChange);
+  const value = price * lot.quantity;
+  return createValuation(calculateCost(lot), value, calculateDayChange(value, changePct));
 }
 
 /** Sums valuations in one currency, skipping nulls. Returns null when nothing remains. */

@@ -1,0 +1,56 @@
+import { groups, sort } from 'd3-array';
+
+import {
+  EXCHANGE_IDS,
+  type ExchangeId,
+  type InstrumentDraft,
+  type MarketSymbol,
+} from '../instrument';
+
+/** Listed first, in this order. The others follow alphabetically. */
+const COMMON_CURRENCIES = ['USDT', 'USD', 'USDC', 'EUR', 'GBP'];
+
+export type PairDraft = Extract<InstrumentDraft, { kind: 'crypto' }>;
+
+type SymbolsByExchange = Partial<Record<ExchangeId, ReadonlyMap<string, MarketSymbol>>>;
+
+function getCurrencyRank(currency: string): number {
+  const index = COMMON_CURRENCIES.indexOf(currency);
+  return index === -1 ? COMMON_CURRENCIES.length : index;
+}
+
+function findListedPairs(
+  { base, primarySource }: PairDraft,
+  symbolsByExchange: SymbolsByExchange,
+): PairDraft[] {
+  const exchangeIds = new Set([primarySource, ...EXCHANGE_IDS]);
+  return [...exchangeIds].flatMap((exchangeId) =>
+    [...(symbolsByExchange[exchangeId]?.values() ?? [])]
+      .filter((symbol) => symbol.base === base)
+      .map(({ quote }): PairDraft => ({ kind: 'crypto', base, quote, primarySource: exchangeId })),
+  );
+}
+
+/**
+ * Returns one pair for each currency in which the coin of `selectedPair` trades. A watched pair
+ * keeps its source. Any other uses the source of `selectedPair` if that lists it, or else the
+ * first exchange that does.
+ */
+export function listCurrencyPairs(
+  selectedPair: PairDraft,
+  watchedInstruments: readonly InstrumentDraft[],
+  symbolsByExchange: SymbolsByExchange,
+): InstrumentDraft[] {
+  const candidates = [
+    ...watchedInstruments.filter(
+      ({ kind, base }) => kind === 'crypto' && base === selectedPair.base,
+    ),
+    selectedPair,
+    ...findListedPairs(selectedPair, symbolsByExchange),
+  ];
+  return sort(
+    groups(candidates, ({ quote }) => quote).map(([, pairs]) => pairs[0]!),
+    ({ quote }) => getCurrencyRank(quote),
+    ({ quote }) => quote,
+  );
+}
