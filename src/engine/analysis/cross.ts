@@ -1,4 +1,4 @@
-import type { Ichimoku } from '../indicators/ichimoku';
+import type { CrossLines } from '../indicators/ichimoku';
 import { compareValues } from '../numbers';
 import type { TrendDirection } from '../userData';
 
@@ -7,8 +7,6 @@ export interface Cross {
   /** The first bar with the new sign of Tenkan − Kijun. */
   index: number;
 }
-
-type CrossLines = Pick<Ichimoku, 'tenkan' | 'kijun'>;
 
 /**
  * Returns the newest cross at or before `lastIndex`. Bars where the lines are equal are skipped:

@@ -9,9 +9,12 @@ export const SPAN_B_PERIOD = 52;
 /** Bars by which the spans are shifted forward, and the lagging line back. */
 export const DISPLACEMENT = 26;
 
-export interface Ichimoku {
+export interface CrossLines {
   tenkan: IndicatorSeries;
   kijun: IndicatorSeries;
+}
+
+export interface Ichimoku extends CrossLines {
   /** `DISPLACEMENT` values longer than the candles: the value at bar i is computed at bar i − 26. */
   spanA: IndicatorSeries;
   /** Displaced like `spanA`. */
@@ -22,9 +25,15 @@ function shiftForward(series: IndicatorSeries): IndicatorSeries {
   return createEmptySeries(DISPLACEMENT).concat(series);
 }
 
+export function calculateCrossLines(closedCandles: readonly Candle[]): CrossLines {
+  return {
+    tenkan: calculateMidpoints(closedCandles, TENKAN_PERIOD),
+    kijun: calculateMidpoints(closedCandles, KIJUN_PERIOD),
+  };
+}
+
 export function calculateIchimoku(closedCandles: readonly Candle[]): Ichimoku {
-  const tenkan = calculateMidpoints(closedCandles, TENKAN_PERIOD);
-  const kijun = calculateMidpoints(closedCandles, KIJUN_PERIOD);
+  const { tenkan, kijun } = calculateCrossLines(closedCandles);
   const spanA = kijun.map((value, index) => (value === null ? null : (tenkan[index]! + value) / 2));
   const spanB = calculateMidpoints(closedCandles, SPAN_B_PERIOD);
   return { tenkan, kijun, spanA: shiftForward(spanA), spanB: shiftForward(spanB) };
