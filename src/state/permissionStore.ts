@@ -5,7 +5,7 @@ import { createStore, type ReadableStore } from './store';
 /** The notification permission; null until it has been read. Neither method rejects. */
 export interface PermissionStore extends ReadableStore<PermissionStatus | null> {
   refreshStatus: () => Promise<void>;
-  /** Shows the system prompt, unless the user has already answered it. */
+  /** Shows the system prompt, unless the user has already answered it. Concurrent calls share one. */
   requestPermission: () => Promise<void>;
 }
 
@@ -14,6 +14,7 @@ export function createPermissionStore({
   logError,
 }: Pick<Services, 'notifier' | 'logError'>): PermissionStore {
   const { getState, setState, subscribe } = createStore<PermissionStatus | null>(null);
+  let pendingRequest: Promise<void> | null = null;
 
   function applyStatus(status: Promise<PermissionStatus>): Promise<void> {
     return status.then(setState, (error: unknown) => {
@@ -23,13 +24,16 @@ export function createPermissionStore({
 
   const refreshStatus = (): Promise<void> => applyStatus(notifier.getPermissionStatus());
 
+  async function promptIfUndetermined(): Promise<void> {
+    await refreshStatus();
+    if (getState() === 'undetermined') await applyStatus(notifier.requestPermission());
+    pendingRequest = null;
+  }
+
   return {
     getState,
     subscribe,
     refreshStatus,
-    requestPermission: async () => {
-      await refreshStatus();
-      if (getState() === 'undetermined') await applyStatus(notifier.requestPermission());
-    },
+    requestPermission: () => (pendingRequest ??= promptIfUndetermined()),
   };
 }

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { UserFacingError } from '../engine/UserFacingError';
 import type { SecureStorage } from '../services';
 import { STOCK_API_KEY_KEY } from '../storage/keys';
@@ -33,6 +35,8 @@ export function createStockKeyStore(
   userData: UserDataStore,
 ): StockKeyStore {
   const { getState, setState, subscribe } = createStore<StockKeyState>({ status: 'loading' });
+  // Without the queue, a slow read could overwrite the result of a later save or removal.
+  const runExclusively = pLimit(1);
   let currentKey: Promise<string | null> | null = null;
 
   function isFreshInstall(): boolean {
@@ -59,23 +63,27 @@ export function createStockKeyStore(
     }
   }
 
+  async function writeStoredKey(apiKey: string): Promise<void> {
+    // Without a stored document, the next start would count as a fresh install and delete the key.
+    if (isFreshInstall()) await userData.updateData((data) => ({ ...data }));
+    await secureStorage.setItem(STOCK_API_KEY_KEY, apiKey).catch((cause: unknown) => {
+      throw new UserFacingError('Couldn’t save the key on this device. Try again.', { cause });
+    });
+    setKey(apiKey);
+  }
+
+  async function removeStoredKey(): Promise<void> {
+    await secureStorage.removeItem(STOCK_API_KEY_KEY).catch((cause: unknown) => {
+      throw new UserFacingError('Couldn’t remove the key. Try again.', { cause });
+    });
+    setKey(null);
+  }
+
   return {
     getState,
     subscribe,
-    readKey: () => (currentKey ??= readStoredKey()),
-    saveKey: async (apiKey) => {
-      // Without a stored document, the next start would count as a fresh install and delete the key.
-      if (isFreshInstall()) await userData.updateData((data) => ({ ...data }));
-      await secureStorage.setItem(STOCK_API_KEY_KEY, apiKey).catch((cause: unknown) => {
-        throw new UserFacingError('Couldn’t save the key on this device. Try again.', { cause });
-      });
-      setKey(apiKey);
-    },
-    removeKey: async () => {
-      await secureStorage.removeItem(STOCK_API_KEY_KEY).catch((cause: unknown) => {
-        throw new UserFacingError('Couldn’t remove the key. Try again.', { cause });
-      });
-      setKey(null);
-    },
+    readKey: () => (currentKey ??= runExclusively(readStoredKey)),
+    saveKey: (apiKey) => runExclusively(writeStoredKey, apiKey),
+    removeKey: () => runExclusively(removeStoredKey),
   };
 }

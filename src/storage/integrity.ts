@@ -1,8 +1,12 @@
+import { MAX_INSTRUMENT_COUNT } from '../engine/instrument';
 import type { UserData } from '../engine/userData';
 
+export type CollectionName = Exclude<keyof UserData, 'settings'>;
+
 export type IntegrityProblem =
-  | { kind: 'duplicate_id'; collection: keyof UserData; id: string }
-  | { kind: 'missing_instrument'; collection: keyof UserData; instrumentId: string }
+  | { kind: 'too_many_instruments'; instrumentCount: number }
+  | { kind: 'duplicate_id'; collection: CollectionName; id: string }
+  | { kind: 'missing_instrument'; collection: CollectionName; instrumentId: string }
   | { kind: 'currency_mismatch'; instrumentId: string; currency: string };
 
 function findDuplicateId(data: UserData): IntegrityProblem | null {
@@ -33,6 +37,11 @@ function findInvalidReference(data: UserData): IntegrityProblem | null {
   return null;
 }
 
+/** Checks the rules that involve more than one record, and returns the first violation. */
 export function findIntegrityProblem(data: UserData): IntegrityProblem | null {
+  const instrumentCount = data.instruments.length;
+  if (instrumentCount > MAX_INSTRUMENT_COUNT) {
+    return { kind: 'too_many_instruments', instrumentCount };
+  }
   return findDuplicateId(data) ?? findInvalidReference(data);
 }

@@ -6,11 +6,16 @@ import { UserFacingError } from '../engine/UserFacingError';
 import { findIntegrityProblem, type IntegrityProblem } from './integrity';
 import { userDataSchema } from './userDataSchema';
 
+/** The `format` field, which tells a document apart from another app's JSON. */
+export const DOCUMENT_FORMAT = 'tenki-user-data';
+
 /** Increase it, and migrate in `parseDocument`, for any change that older documents would fail. */
-export const DOCUMENT_VERSION = 1;
+const DOCUMENT_VERSION = 1;
+
+export const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** Android cannot read back a value over 2 MB. */
-export const MAX_DOCUMENT_BYTES = 1_500_000;
+export const MAX_DOCUMENT_BYTES = 1.5 * BYTES_PER_MEGABYTE;
 
 export type DocumentProblem =
   | { kind: 'invalid_field'; path: (string | number)[]; message: string }
@@ -27,9 +32,15 @@ export class DocumentError extends Error {
   }
 }
 
+interface UserDataDocument extends UserData {
+  format: typeof DOCUMENT_FORMAT;
+  version: typeof DOCUMENT_VERSION;
+}
+
 const versionSchema = z.object({ version: z.number().int().positive() });
 
-function parseFields<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+/** Throws a `DocumentError` for the first field that `schema` rejects. */
+export function parseFields<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const { path, message } = result.error.issues[0]!;
@@ -72,12 +83,16 @@ export function assertValidChange(data: UserData, validData: UserData): void {
   assertIntegrity(data);
 }
 
+export function createDocument(data: UserData): UserDataDocument {
+  return { format: DOCUMENT_FORMAT, version: DOCUMENT_VERSION, ...data };
+}
+
 /** Throws a `UserFacingError` when the document exceeds `MAX_DOCUMENT_BYTES`. */
 export function serializeDocument(data: UserData): string {
-  const text = JSON.stringify({ version: DOCUMENT_VERSION, ...data });
+  const text = JSON.stringify(createDocument(data));
   if (new TextEncoder().encode(text).length > MAX_DOCUMENT_BYTES) {
     throw new UserFacingError(
-      'Tenki can store up to 1.5 MB of alerts and positions, and this would be more.',
+      `Tenki can store up to ${MAX_DOCUMENT_BYTES / BYTES_PER_MEGABYTE} MB of alerts and positions, and this would be more.`,
     );
   }
   return text;

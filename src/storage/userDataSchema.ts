@@ -4,7 +4,6 @@ import {
   ASSET_FILTERS,
   EXCHANGE_IDS,
   getInstrumentId,
-  MAX_INSTRUMENT_COUNT,
   STOCK_SOURCE_ID,
 } from '../engine/instrument';
 import { TIMEFRAMES } from '../engine/timeframe';
@@ -104,7 +103,10 @@ const settingsSchema = z.object({
   fallbackEnabled: z.boolean(),
   scoreTimeframe: z.enum(TIMEFRAMES),
   marketSort: z.enum(MARKET_SORTS),
-  signalTimeframes: z.array(z.enum(TIMEFRAMES)),
+  // A repeated timeframe would get two cursors, and each of its signals would be found twice.
+  signalTimeframes: z
+    .array(z.enum(TIMEFRAMES))
+    .refine((timeframes) => new Set(timeframes).size === timeframes.length, 'duplicate timeframe'),
   backgroundChecks: z.boolean(),
   lastBackgroundRun: timeSchema.nullable(),
   lastCheckedAt: timeSchema.nullable(),
@@ -115,7 +117,7 @@ const settingsSchema = z.object({
 
 /** Checks each record alone; `findIntegrityProblem` checks the relations between records. */
 export const userDataSchema = z.object({
-  instruments: z.array(instrumentSchema).max(MAX_INSTRUMENT_COUNT),
+  instruments: z.array(instrumentSchema),
   alerts: z.array(alertSchema),
   signals: z.array(signalSchema),
   signalCursors: z.array(signalCursorSchema),
