@@ -1,4 +1,6 @@
 import type { Services } from '../services';
+import { syncBackgroundSchedule } from './checks/backgroundSchedule';
+import { createChecker, type Checker } from './checks/checker';
 import { combineSubscriptions } from './foreground';
 import { createMarketStores, type MarketStores } from './market/createMarketStores';
 import { createPermissionStore, type PermissionStore } from './permissionStore';
@@ -13,6 +15,7 @@ export interface Stores extends MarketStores {
   userData: UserDataStore;
   stockKey: StockKeyStore;
   permission: PermissionStore;
+  checker: Checker;
   widgetSync: WidgetSync;
   /** Reads the user data and the last prices, once. It sends no request and never rejects. */
   loadStoredState: () => Promise<void>;
@@ -25,6 +28,7 @@ export function createStores(services: Services): Stores {
   const stockKey = createStockKeyStore(services.secureStorage, userData);
   const permission = createPermissionStore(services);
   const marketStores = createMarketStores(services, userData, stockKey);
+  const checker = createChecker({ ...marketStores, services, userData });
   const widgetSync = createWidgetSync(services, userData, marketStores.quotes);
   let storedStateLoad: Promise<void> | null = null;
 
@@ -45,6 +49,8 @@ export function createStores(services: Services): Stores {
     return combineSubscriptions([
       services.appLifecycle.subscribe(refreshDeviceState),
       marketStores.poller.startPolling(),
+      checker.startChecking(),
+      syncBackgroundSchedule(services, userData),
       widgetSync.startSync(),
     ]);
   }
@@ -55,6 +61,7 @@ export function createStores(services: Services): Stores {
     userData,
     stockKey,
     permission,
+    checker,
     widgetSync,
     loadStoredState,
     startSession,

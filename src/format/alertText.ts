@@ -1,0 +1,65 @@
+import type { AlertDraft } from '../engine/alerts/alertEdits';
+import type { TriggeredAlert } from '../engine/alerts/events';
+import { calculateChangePct } from '../engine/numbers';
+import type { AlertDirection, SignalEvent, SignalKind, TrendDirection } from '../engine/userData';
+import type { Locale } from './locale';
+import { formatExactNumber, formatPercent, formatPrice } from './numbers';
+import { formatTimestamp } from './time';
+
+/** Numbers in this format can be parsed by `Number`. */
+const PLAIN_LOCALE: Locale = {
+  decimalSeparator: '.',
+  groupingSeparator: '',
+  uses24HourClock: true,
+};
+
+const MOVE_PHRASES: Record<AlertDirection, string> = { above: 'rises above', below: 'falls below' };
+
+const SIGNAL_PHRASES: Record<SignalKind, Record<TrendDirection, string>> = {
+  cross: { bull: 'Tenkan crossed above Kijun', bear: 'Tenkan crossed below Kijun' },
+  divergence: { bull: 'Bullish RSI divergence', bear: 'Bearish RSI divergence' },
+  cloud_break: { bull: 'Closed above the cloud', bear: 'Closed below the cloud' },
+};
+
+/** Rounds a calculated target to the digits that `formatPrice` shows. */
+export function roundTarget(target: number, tickSize: number | null): number {
+  return Number(formatPrice(target, PLAIN_LOCALE, tickSize));
+}
+
+/** Returns "BTC/USDT above 97,900". */
+export function formatAlertTitle(
+  { instrumentId, direction, target }: AlertDraft,
+  locale: Locale,
+): string {
+  return `${instrumentId} ${direction} ${formatExactNumber(target, locale)}`;
+}
+
+/** Returns "0.50% away". */
+export function formatTargetDistance(target: number, price: number, locale: Locale): string {
+  const distancePct = Math.abs(calculateChangePct(price, target));
+  return `${formatPercent(distancePct, locale, { isSigned: false })} away`;
+}
+
+/** Returns "Alerts you once when BTC/USDT rises above 97,900." */
+export function formatAlertCondition(
+  { instrumentId, direction, target }: AlertDraft,
+  locale: Locale,
+): string {
+  const targetText = formatExactNumber(target, locale);
+  return `Alerts you once when ${instrumentId} ${MOVE_PHRASES[direction]} ${targetText}.`;
+}
+
+/** Returns "Reached 3,421.90 around 07:15". */
+export function formatCrossing(
+  { triggerPrice, triggeredAt }: TriggeredAlert,
+  tickSize: number | null,
+  now: number,
+  locale: Locale,
+): string {
+  const priceText = formatPrice(triggerPrice, locale, tickSize);
+  return `Reached ${priceText} around ${formatTimestamp(triggeredAt, now, locale)}`;
+}
+
+export function formatSignal({ kind, detail }: Pick<SignalEvent, 'kind' | 'detail'>): string {
+  return SIGNAL_PHRASES[kind][detail];
+}
