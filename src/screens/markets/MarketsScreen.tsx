@@ -1,8 +1,26 @@
 import type { ReactNode } from 'react';
 
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { Screen } from '../../components/Screen';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useUserData } from '../../state/hooks/useUserData';
+import { PortfolioView } from '../portfolio/PortfolioView';
+import { EmptyWatchlist } from '../shared/EmptyWatchlist';
+import { PriceFeedBanner } from '../shared/PriceFeedBanner';
+import { MarketsHeader } from './MarketsHeader';
+import { WatchlistView } from './WatchlistView';
 
-export function MarketsScreen(): ReactNode {
-  return <ScrollScreen header={<ScreenHeader title="Markets" />} />;
+export function MarketsScreen({ navigation, route }: TabScreenProps<'Markets'>): ReactNode {
+  const view = route.params?.view ?? 'markets';
+  const hasInstruments = useUserData((data) => data.instruments.length > 0);
+  return (
+    <Screen>
+      <MarketsHeader
+        view={view}
+        onChangeView={(nextView) => navigation.setParams({ view: nextView })}
+      />
+      <PriceFeedBanner />
+      {view === 'portfolio' && <PortfolioView />}
+      {view === 'markets' && (hasInstruments ? <WatchlistView /> : <EmptyWatchlist />)}
+    </Screen>
+  );
 }
