@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../engine/timeframe';
+import { isRecent } from './isRecent';
 import type { MarketError, MarketErrorKind } from './MarketError';
 
 interface CooldownRule {
@@ -10,36 +11,28 @@ interface CooldownRule {
 const COOLDOWN_RULES: Partial<Record<MarketErrorKind, CooldownRule>> = {
   network: { durationMs: 20 * SECOND_MS, failureThreshold: 1 },
   timeout: { durationMs: 90 * SECOND_MS, failureThreshold: 1 },
-  rate_limit: { durationMs: MINUTE_MS, failureThreshold: 1 },
   region_block: { durationMs: 30 * MINUTE_MS, failureThreshold: 1 },
   server: { durationMs: 45 * SECOND_MS, failureThreshold: 5 },
   invalid_response: { durationMs: 45 * SECOND_MS, failureThreshold: 5 },
   invalid_key: { durationMs: 5 * MINUTE_MS, failureThreshold: 5 },
 };
 
-/** Decides when a failing source is skipped. It uses the monotonic clock. */
+/** Decides when the app skips a failing source. A pause that the source demands is a `SourcePause`. */
 interface Cooldown {
   /** Returns the error that started the current cooldown, or null outside a cooldown. */
   getActiveError: () => MarketError | null;
   recordSuccess: () => void;
   recordFailure: (error: MarketError) => void;
-  /** Ends the current cooldown, unless the source itself imposed it. */
   endCooldown: () => void;
 }
 
-function isImposedBySource(error: MarketError): boolean {
-  return error.kind === 'rate_limit' || error.retryAfterMs !== null;
-}
-
 export function createCooldown(): Cooldown {
-  let periods: { error: MarketError; endTime: number }[] = [];
+  let period: { error: MarketError; startTime: number; durationMs: number } | null = null;
   let failureCount = 0;
 
   return {
-    getActiveError: () => {
-      periods = periods.filter(({ endTime }) => performance.now() < endTime);
-      return periods[0]?.error ?? null;
-    },
+    getActiveError: () =>
+      period && isRecent(period.startTime, period.durationMs) ? period.error : null,
     recordSuccess: () => {
       failureCount = 0;
     },
@@ -47,11 +40,11 @@ export function createCooldown(): Cooldown {
       const rule = COOLDOWN_RULES[error.kind];
       if (!rule) return;
       failureCount++;
-      if (failureCount < rule.failureThreshold && !isImposedBySource(error)) return;
-      periods.push({ error, endTime: performance.now() + (error.retryAfterMs ?? rule.durationMs) });
+      if (failureCount < rule.failureThreshold) return;
+      period = { error, startTime: Date.now(), durationMs: rule.durationMs };
     },
     endCooldown: () => {
-      periods = periods.filter(({ error }) => isImposedBySource(error));
+      period = null;
       failureCount = 0;
     },
   };

@@ -10,10 +10,16 @@ import type { ErrorLogger } from '../services';
 import { MarketError } from './MarketError';
 import { createRequestQueue, PRIORITY } from './requestQueue';
 import type { ServerClock } from './serverClock';
-import { requestCandles, type SeriesRequest, type SourceClient } from './sourceClient';
-import type { MarketSource } from './sources';
+import {
+  assertKeepsHistory,
+  requestCandles,
+  type SeriesRequest,
+  type SourceClient,
+} from './sourceClient';
+import type { PauseCache } from './sourcePause';
+import type { MarketSource, TickerResponse } from './sources';
 import { createSymbolCatalog, type SymbolCatalog, type SymbolListCache } from './symbolCatalog';
-import { createTickerBatcher, type TimedTicker } from './tickerBatcher';
+import { createTickerBatcher, type SymbolSupplier } from './tickerBatcher';
 
 export type ExchangeClient = SourceClient & Pick<SymbolCatalog, 'getSymbols'>;
 
@@ -21,6 +27,7 @@ interface ExchangeClientOptions {
   exchangeId: ExchangeId;
   source: MarketSource;
   symbolCache: SymbolListCache;
+  pauseCache: PauseCache;
   clock: ServerClock;
   logError: ErrorLogger;
 }
@@ -29,10 +36,11 @@ export function createExchangeClient({
   exchangeId,
   source,
   symbolCache,
+  pauseCache,
   clock,
   logError,
 }: ExchangeClientOptions): ExchangeClient {
-  const queue = createRequestQueue(exchangeId, source.requestIntervalMs);
+  const queue = createRequestQueue(exchangeId, source.requestIntervalMs, pauseCache);
   const catalog = createSymbolCatalog({
     fetchSymbols: () =>
       queue.enqueueRequest(
@@ -42,19 +50,19 @@ export function createExchangeClient({
     cache: symbolCache,
     logError,
   });
-  const fetchTicker = createTickerBatcher({
+  const fetchTickerBatch = createTickerBatcher({
     batchSize: source.tickerBatchSize,
     requestTickers,
     reloadSymbols: catalog.reloadSymbols,
   });
 
-  async function requestTickers(symbols: readonly MarketSymbol[]): Promise<TimedTicker[]> {
-    const { tickers, serverTime } = await queue.enqueueRequest(
-      (signal) => source.fetchTickers(symbols, { signal }),
+  async function requestTickers(getSymbols: SymbolSupplier): Promise<TickerResponse> {
+    const response = await queue.enqueueRequest(
+      (signal) => source.fetchTickers(getSymbols(), { signal }),
       () => PRIORITY.ticker,
     );
-    clock.setServerTime(serverTime);
-    return tickers.map((ticker) => ({ ...ticker, serverTime: ticker.serverTime ?? serverTime }));
+    clock.setServerTime(response.serverTime);
+    return response;
   }
 
   async function getSymbol(pair: Pair): Promise<MarketSymbol> {
@@ -65,14 +73,18 @@ export function createExchangeClient({
 
   async function fetchQuote(pair: Pair): Promise<Quote> {
     const symbol = await getSymbol(pair);
-    const ticker = await fetchTicker(symbol);
-    if (!ticker) throw new MarketError('unknown_symbol', exchangeId, `no ticker for ${symbol.id}`);
+    const { tickers, invalidSymbolIds, serverTime } = await fetchTickerBatch(symbol);
+    const ticker = tickers.find(({ symbolId }) => symbolId === symbol.id);
+    if (!ticker) {
+      const kind = invalidSymbolIds?.includes(symbol.id) ? 'invalid_response' : 'unknown_symbol';
+      throw new MarketError(kind, exchangeId, `no ticker for ${symbol.id}`);
+    }
     return {
       price: ticker.price,
       changePct: ticker.changePct,
       tickSize: symbol.tickSize,
       source: exchangeId,
-      serverTime: ticker.serverTime,
+      serverTime: ticker.serverTime ?? serverTime,
       fetchedAt: Date.now(),
     };
   }
@@ -90,11 +102,9 @@ export function createExchangeClient({
         return source.fetchCandles(symbol, timeframe, { signal, serverTime, candleCount });
       },
     });
+    assertKeepsHistory(exchangeId, response, cachedSeries);
     const isIncremental = countCandlesToFetch(ownSeries, response.serverTime) < MAX_CANDLE_COUNT;
     const cachedCandles = ownSeries && isIncremental ? ownSeries.closedCandles : [];
-    if (response.candles.length === 0 && !isIncremental && cachedSeries?.closedCandles.length) {
-      throw new MarketError('invalid_response', exchangeId, `no candles for ${symbol.id}`);
-    }
     return buildSeries({ timeframe, source: exchangeId, cachedCandles, response });
   }
 

@@ -1,4 +1,9 @@
-import type { ExchangeId, InstrumentDraft } from '../engine/instrument';
+import {
+  STOCK_SOURCE_ID,
+  type ExchangeId,
+  type InstrumentDraft,
+  type SourceId,
+} from '../engine/instrument';
 import type { Quote } from '../engine/quote';
 import { getLatestCandle, type CandleSeries } from '../engine/series';
 import type { Services } from '../services';
@@ -6,6 +11,7 @@ import { createExchangeClient, type ExchangeClient } from './exchangeClient';
 import { fetchWithFallback, type FallbackOptions } from './fallback';
 import type { ServerClock } from './serverClock';
 import type { SeriesRequest } from './sourceClient';
+import type { PauseCache } from './sourcePause';
 import { createStockClient } from './stockClient';
 import type { SymbolIndex, SymbolListCache } from './symbolCatalog';
 
@@ -19,7 +25,7 @@ export interface MarketGateway {
   ) => Promise<CandleSeries>;
   getSymbols: (exchangeId: ExchangeId) => Promise<SymbolIndex>;
   testStockApiKey: (apiKey: string) => Promise<void>;
-  /** Ends every cooldown except those that a source imposed, such as a rate limit. */
+  /** Ends every cooldown. A pause that a source demanded, such as a rate limit, continues. */
   endCooldowns: () => void;
 }
 
@@ -29,6 +35,7 @@ interface MarketGatewayOptions extends Pick<
 > {
   clock: ServerClock;
   getSymbolCache: (exchangeId: ExchangeId) => SymbolListCache;
+  getPauseCache: (source: SourceId) => PauseCache;
   readStockApiKey: () => Promise<string | null>;
 }
 
@@ -39,6 +46,7 @@ export function createMarketGateway(options: MarketGatewayOptions): MarketGatewa
       exchangeId,
       source: options.marketSources[exchangeId],
       symbolCache: options.getSymbolCache(exchangeId),
+      pauseCache: options.getPauseCache(exchangeId),
       clock,
       logError,
     });
@@ -51,6 +59,7 @@ export function createMarketGateway(options: MarketGatewayOptions): MarketGatewa
     stock_provider: createStockClient({
       source: options.stockSource,
       readApiKey: options.readStockApiKey,
+      pauseCache: options.getPauseCache(STOCK_SOURCE_ID),
       clock,
     }),
   };

@@ -1,9 +1,13 @@
 import type { SourceId } from '../engine/instrument';
 import { createCooldown } from './cooldown';
 import { MarketError, toMarketError } from './MarketError';
+import { createSourcePause, type PauseCache } from './sourcePause';
 import { REQUEST_TIMEOUT_MS } from './sources';
 
 const MAX_CONCURRENT_REQUESTS = 4;
+
+/** After a rate limit the usual spacing is too dense, as when many phones share one IP address. */
+const RECOVERY_INTERVAL_FACTOR = 3;
 
 /** A lower value is sent first. */
 export const PRIORITY = { interactive: 0, ticker: 1, check: 2, visible: 3, idle: 4 } as const;
@@ -17,7 +21,7 @@ interface QueuedRequest {
   reject: (error: MarketError) => void;
 }
 
-/** Spaces the requests to one source, times them out, and rejects them at once during a cooldown. */
+/** Spaces the requests to one source, times them out, and rejects them in a cooldown or a pause. */
 export interface RequestQueue {
   /** `getPriority` is read at each dispatch, so a waiting request can move forward. */
   enqueueRequest: <Result>(
@@ -46,10 +50,17 @@ async function sendWithTimeout<Result>(
   }
 }
 
-export function createRequestQueue(source: SourceId, requestIntervalMs: number): RequestQueue {
+export function createRequestQueue(
+  source: SourceId,
+  requestIntervalMs: number,
+  pauseCache: PauseCache,
+): RequestQueue {
   const cooldown = createCooldown();
+  const pause = createSourcePause(source, pauseCache);
   const waitingRequests: QueuedRequest[] = [];
+  let pauseLoad: Promise<void> | null = null;
   let activeCount = 0;
+  let manualRetryCount = 0;
   let nextSendTime = 0;
   let isDispatchScheduled = false;
 
@@ -63,19 +74,21 @@ export function createRequestQueue(source: SourceId, requestIntervalMs: number):
 
   function dispatchRequest(): void {
     isDispatchScheduled = false;
-    const cooldownError = cooldown.getActiveError();
-    if (cooldownError) {
-      for (const request of waitingRequests.splice(0)) request.reject(cooldownError);
+    const activeError = pause.getActiveError() ?? cooldown.getActiveError();
+    if (activeError) {
+      for (const request of waitingRequests.splice(0)) request.reject(activeError);
       return;
     }
     const priorities: number[] = waitingRequests.map((request) => request.getPriority());
     const [request] = waitingRequests.splice(priorities.indexOf(Math.min(...priorities)), 1);
-    nextSendTime = performance.now() + requestIntervalMs;
+    const intervalFactor = pause.isRecovering() ? RECOVERY_INTERVAL_FACTOR : 1;
+    nextSendTime = performance.now() + requestIntervalMs * intervalFactor;
     request?.send();
     scheduleDispatch();
   }
 
   async function runRequest<Result>(send: RequestSender<Result>): Promise<Result> {
+    const retryCountAtSend = manualRetryCount;
     activeCount++;
     try {
       const result = await sendWithTimeout(source, send);
@@ -83,7 +96,10 @@ export function createRequestQueue(source: SourceId, requestIntervalMs: number):
       return result;
     } catch (error) {
       const marketError = toMarketError(error, source);
-      cooldown.recordFailure(marketError);
+      pause.recordFailure(marketError);
+      // A request that was in flight while the app was suspended fails on return to the foreground.
+      // It must not block the refresh that has just begun.
+      if (retryCountAtSend === manualRetryCount) cooldown.recordFailure(marketError);
       throw marketError;
     } finally {
       activeCount--;
@@ -92,11 +108,17 @@ export function createRequestQueue(source: SourceId, requestIntervalMs: number):
   }
 
   return {
-    enqueueRequest: (send, getPriority) =>
-      new Promise((resolve, reject) => {
+    enqueueRequest: async (send, getPriority) => {
+      pauseLoad ??= pause.loadPause();
+      await pauseLoad;
+      return new Promise((resolve, reject) => {
         waitingRequests.push({ getPriority, send: () => resolve(runRequest(send)), reject });
         scheduleDispatch();
-      }),
-    endCooldown: cooldown.endCooldown,
+      });
+    },
+    endCooldown: () => {
+      manualRetryCount++;
+      cooldown.endCooldown();
+    },
   };
 }

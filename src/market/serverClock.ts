@@ -6,11 +6,19 @@ export interface ServerClock {
 }
 
 export function createServerClock(): ServerClock {
-  let offsetMs = 0;
+  let lastSync: { serverTime: number; deviceTime: number; monotonicTime: number } | null = null;
   return {
-    getServerTime: () => Date.now() + offsetMs,
+    getServerTime: () => {
+      if (!lastSync) return Date.now();
+      // The device clock can be set back, and on Android the monotonic one stops during sleep.
+      const elapsedMs = Math.max(
+        Date.now() - lastSync.deviceTime,
+        Math.floor(performance.now() - lastSync.monotonicTime),
+      );
+      return lastSync.serverTime + elapsedMs;
+    },
     setServerTime: (serverTime) => {
-      offsetMs = serverTime - Date.now();
+      lastSync = { serverTime, deviceTime: Date.now(), monotonicTime: performance.now() };
     },
   };
 }

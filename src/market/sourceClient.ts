@@ -1,7 +1,8 @@
-import type { Pair } from '../engine/instrument';
+import type { Pair, SourceId } from '../engine/instrument';
 import type { Quote } from '../engine/quote';
 import type { CandleResponse, CandleSeries } from '../engine/series';
 import { MINUTE_MS, type Timeframe } from '../engine/timeframe';
+import { MarketError } from './MarketError';
 import type { Priority, RequestQueue } from './requestQueue';
 import type { ServerClock } from './serverClock';
 
@@ -48,4 +49,15 @@ export async function requestCandles({
 
   const { response, clockErrorMs } = await sendRequest();
   return clockErrorMs > MAX_CLOCK_ERROR_MS ? (await sendRequest()).response : response;
+}
+
+/** An empty response is valid for a new listing, but never replaces cached candles. */
+export function assertKeepsHistory(
+  source: SourceId,
+  { candles }: CandleResponse,
+  cachedSeries: CandleSeries | null,
+): void {
+  if (candles.length === 0 && cachedSeries?.closedCandles.length) {
+    throw new MarketError('invalid_response', source, 'response has no candles, but the cache has');
+  }
 }

@@ -4,7 +4,13 @@ import { buildSeries, type CandleSeries } from '../engine/series';
 import { MarketError } from './MarketError';
 import { createRequestQueue, PRIORITY } from './requestQueue';
 import type { ServerClock } from './serverClock';
-import { requestCandles, type SeriesRequest, type SourceClient } from './sourceClient';
+import {
+  assertKeepsHistory,
+  requestCandles,
+  type SeriesRequest,
+  type SourceClient,
+} from './sourceClient';
+import type { PauseCache } from './sourcePause';
 import type { StockSource } from './sources';
 
 /** Every service for US stocks lists this symbol. */
@@ -19,11 +25,17 @@ interface StockClientOptions {
   source: StockSource | null;
   /** Resolves to null without a saved key, and rejects when secure storage is unreadable. */
   readApiKey: () => Promise<string | null>;
+  pauseCache: PauseCache;
   clock: ServerClock;
 }
 
-export function createStockClient({ source, readApiKey, clock }: StockClientOptions): StockClient {
-  const queue = createRequestQueue(STOCK_SOURCE_ID, source?.requestIntervalMs ?? 0);
+export function createStockClient({
+  source,
+  readApiKey,
+  pauseCache,
+  clock,
+}: StockClientOptions): StockClient {
+  const queue = createRequestQueue(STOCK_SOURCE_ID, source?.requestIntervalMs ?? 0, pauseCache);
 
   function getSource(): StockSource {
     if (source) return source;
@@ -70,9 +82,7 @@ export function createStockClient({ source, readApiKey, clock }: StockClientOpti
       send: (signal, serverTime) =>
         getSource().fetchCandles(base, timeframe, { apiKey, signal, serverTime }),
     });
-    if (response.candles.length === 0 && cachedSeries?.closedCandles.length) {
-      throw new MarketError('invalid_response', STOCK_SOURCE_ID, `no candles for ${base}`);
-    }
+    assertKeepsHistory(STOCK_SOURCE_ID, response, cachedSeries);
     return buildSeries({ timeframe, source: STOCK_SOURCE_ID, cachedCandles: [], response });
   }
 

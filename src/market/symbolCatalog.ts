@@ -1,6 +1,7 @@
 import { getPairId, type MarketSymbol, type Pair, type SymbolList } from '../engine/instrument';
 import { DAY_MS, MINUTE_MS } from '../engine/timeframe';
 import type { ErrorLogger } from '../services';
+import { isRecent } from './isRecent';
 
 /** A symbol list can exceed 2 MB, so an existing one is requested again at most this often. */
 const MIN_RELOAD_INTERVAL_MS = 10 * MINUTE_MS;
@@ -41,7 +42,7 @@ export function createSymbolCatalog({
   let cacheRead: Promise<unknown> | null = null;
   let pendingFetch: Promise<SymbolIndex> | null = null;
 
-  const isOutdated = (): boolean => Math.abs(Date.now() - fetchedAt) > DAY_MS;
+  const isOutdated = (): boolean => !isRecent(fetchedAt, DAY_MS);
 
   function setList(list: SymbolList): SymbolIndex {
     currentIndex = new Map(list.symbols.map((symbol) => [getPairId(symbol), symbol]));
@@ -65,8 +66,7 @@ export function createSymbolCatalog({
 
   async function reloadSymbols(): Promise<SymbolIndex> {
     if (!currentIndex) return fetchList();
-    const isThrottled = Math.abs(Date.now() - requestedAt) < MIN_RELOAD_INTERVAL_MS;
-    if (isThrottled && !pendingFetch) return currentIndex;
+    if (isRecent(requestedAt, MIN_RELOAD_INTERVAL_MS) && !pendingFetch) return currentIndex;
     try {
       return await fetchList();
     } catch (error) {

@@ -1,68 +1,94 @@
 import { getPairId, type MarketSymbol } from '../engine/instrument';
 import { MarketError } from './MarketError';
-import type { Ticker } from './sources';
+import type { TickerResponse } from './sources';
 import type { SymbolIndex } from './symbolCatalog';
 
-export type TimedTicker = Required<Ticker>;
+/** Called when the request leaves its queue. */
+export type SymbolSupplier = () => readonly MarketSymbol[];
 
 interface TickerBatcherOptions {
   batchSize: number;
-  requestTickers: (symbols: readonly MarketSymbol[]) => Promise<TimedTicker[]>;
+  requestTickers: (getSymbols: SymbolSupplier) => Promise<TickerResponse>;
   reloadSymbols: () => Promise<SymbolIndex>;
 }
 
 interface Batch {
-  /** Keyed by symbol id, because a duplicate fails a whole batch on Binance. */
-  symbols: Map<string, MarketSymbol>;
-  tickers: Promise<Map<string, TimedTicker>>;
+  symbols: MarketSymbol[];
+  /** False once the request has been sent or rejected. */
+  isOpen: boolean;
+  response: Promise<TickerResponse>;
+  /** The batches that replace this one after the exchange has rejected it. */
+  replacements?: Promise<Batch[]>;
+}
+
+function isUnknownSymbolError(error: unknown): boolean {
+  return error instanceof MarketError && error.kind === 'unknown_symbol';
+}
+
+/** Drops the delisted symbols or, when `symbolIndex` still has them all, bisects `symbols`. */
+function splitSymbols(symbols: MarketSymbol[], symbolIndex: SymbolIndex): MarketSymbol[][] {
+  const listedSymbols = symbols.filter((symbol) => symbolIndex.has(getPairId(symbol)));
+  if (listedSymbols.length === 0) return [];
+  if (listedSymbols.length < symbols.length) return [listedSymbols];
+  const middleIndex = Math.ceil(symbols.length / 2);
+  return [symbols.slice(0, middleIndex), symbols.slice(middleIndex)];
 }
 
 /**
- * Returns a function that fetches one ticker, or null when the symbol is not trading.
- * The calls of one tick share requests of up to `batchSize` symbols.
+ * Returns a function that resolves to the response of a request that included `symbol`. A request
+ * takes up to `batchSize` symbols for as long as it waits in the queue.
  */
 export function createTickerBatcher({
   batchSize,
   requestTickers,
   reloadSymbols,
-}: TickerBatcherOptions): (symbol: MarketSymbol) => Promise<TimedTicker | null> {
-  let openBatch: Batch | null = null;
+}: TickerBatcherOptions): (symbol: MarketSymbol) => Promise<TickerResponse> {
+  /** Symbols that the exchange has rejected. Each is requested alone until it is accepted again. */
+  const rejectedSymbolIds = new Set<string>();
+  let sharedBatch: Batch | null = null;
 
-  /** Drops the delisted symbols or, when the symbol list still has them all, bisects the batch. */
-  async function splitRejectedBatch(symbols: MarketSymbol[]): Promise<MarketSymbol[][]> {
-    const symbolIndex = await reloadSymbols();
-    const listedSymbols = symbols.filter((symbol) => symbolIndex.has(getPairId(symbol)));
-    if (listedSymbols.length === 0) return [];
-    if (listedSymbols.length < symbols.length) return [listedSymbols];
-    const middleIndex = Math.ceil(symbols.length / 2);
-    return [symbols.slice(0, middleIndex), symbols.slice(middleIndex)];
+  function createBatch(symbols: MarketSymbol[]): Batch {
+    const closeBatch = (): MarketSymbol[] => {
+      batch.isOpen = false;
+      return symbols;
+    };
+    const batch: Batch = {
+      symbols,
+      isOpen: true,
+      response: requestTickers(closeBatch).finally(closeBatch),
+    };
+    return batch;
+  }
+
+  function assignBatch(symbol: MarketSymbol): Batch {
+    if (rejectedSymbolIds.has(symbol.id)) return createBatch([symbol]);
+    if (!sharedBatch?.isOpen || sharedBatch.symbols.length >= batchSize) {
+      sharedBatch = createBatch([]);
+    }
+    sharedBatch.symbols.push(symbol);
+    return sharedBatch;
+  }
+
+  async function replaceBatch({ symbols }: Batch): Promise<Batch[]> {
+    if (symbols.length === 1) return [];
+    return splitSymbols(symbols, await reloadSymbols()).map(createBatch);
   }
 
   /** Binance and Kraken reject a whole batch for one unknown symbol. */
-  async function requestKnownTickers(symbols: MarketSymbol[]): Promise<TimedTicker[]> {
+  async function getResponse(batch: Batch, symbol: MarketSymbol): Promise<TickerResponse> {
     try {
-      return await requestTickers(symbols);
+      const response = await batch.response;
+      rejectedSymbolIds.delete(symbol.id);
+      return response;
     } catch (error) {
-      if (!(error instanceof MarketError) || error.kind !== 'unknown_symbol') throw error;
-      if (symbols.length === 1) return [];
-      const batches = await splitRejectedBatch(symbols);
-      return (await Promise.all(batches.map(requestKnownTickers))).flat();
+      if (!isUnknownSymbolError(error)) throw error;
+      batch.replacements ??= replaceBatch(batch);
+      const nextBatch = (await batch.replacements).find(({ symbols }) => symbols.includes(symbol));
+      if (nextBatch) return getResponse(nextBatch, symbol);
+      rejectedSymbolIds.add(symbol.id);
+      throw error;
     }
   }
 
-  async function sendOnNextTick(symbols: Batch['symbols']): Promise<Map<string, TimedTicker>> {
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    if (openBatch?.symbols === symbols) openBatch = null;
-    const tickers = await requestKnownTickers([...symbols.values()]);
-    return new Map(tickers.map((ticker) => [ticker.symbolId, ticker]));
-  }
-
-  return async (symbol) => {
-    if (!openBatch || openBatch.symbols.size >= batchSize) {
-      const symbols = new Map<string, MarketSymbol>();
-      openBatch = { symbols, tickers: sendOnNextTick(symbols) };
-    }
-    openBatch.symbols.set(symbol.id, symbol);
-    return (await openBatch.tickers).get(symbol.id) ?? null;
-  };
+  return (symbol) => getResponse(assignBatch(symbol), symbol);
 }

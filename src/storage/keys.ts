@@ -1,4 +1,4 @@
-import type { ExchangeId } from '../engine/instrument';
+import type { ExchangeId, SourceId } from '../engine/instrument';
 import type { Timeframe } from '../engine/timeframe';
 
 export const USER_DATA_KEY = 'tenki.userData';
@@ -13,6 +13,10 @@ export const SERIES_CACHE_KEY_PREFIX = 'tenki.cache.series.';
 
 export function getSymbolCacheKey(exchangeId: ExchangeId): string {
   return `tenki.cache.symbols.${exchangeId}`;
+}
+
+export function getPauseCacheKey(source: SourceId): string {
+  return `tenki.cache.pause.${source}`;
 }
 
 export function getSeriesCacheKey(instrumentId: string, timeframe: Timeframe): string {

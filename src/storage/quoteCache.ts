@@ -8,7 +8,7 @@ import { positiveNumberSchema, timeSchema } from './userDataSchema';
 
 const quoteSchema = z.object({
   price: positiveNumberSchema,
-  changePct: z.number().nullable(),
+  changePct: z.number().gt(-100).finite().nullable(),
   tickSize: positiveNumberSchema.nullable(),
   source: z.enum(SOURCE_IDS),
   serverTime: timeSchema,
@@ -17,7 +17,7 @@ const quoteSchema = z.object({
 
 const storedQuotesSchema = z.object({
   /** Server time minus device time, so that an alert set offline is armed in server time. */
-  clockOffsetMs: z.number(),
+  clockOffsetMs: z.number().finite(),
   quotes: z.array(z.object({ instrumentId: z.string(), quote: quoteSchema })),
 });
 

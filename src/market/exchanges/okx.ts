@@ -6,7 +6,7 @@ import type { ProtocolError } from '../http/assertSuccess';
 import type { HttpResponse } from '../http/httpClient';
 import { getField, parseNumber, rowsSchema } from '../http/parsing';
 import type { MarketErrorKind } from '../MarketError';
-import { OHLCV_COLUMNS, type ExchangeApi } from './exchangeApi';
+import { OHLCV_COLUMNS, type ExchangeApi, type Route } from './exchangeApi';
 
 /** Plain `1D` opens at 16:00 UTC. */
 const BARS: Record<Timeframe, string> = { '5m': '5m', '1h': '1H', '4h': '4H', '1d': '1Dutc' };
@@ -55,7 +55,7 @@ export const OKX_API: ExchangeApi = {
   },
   tickers: {
     // OKX serves one ticker or all of them (380 KB).
-    buildRoute: ([instId, ...otherIds]) =>
+    buildRoute: ([instId, ...otherIds]): Route =>
       instId && otherIds.length === 0
         ? { path: '/market/ticker', params: { instId } }
         : { path: '/market/tickers', params: { instType: 'SPOT' } },

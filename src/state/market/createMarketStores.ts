@@ -4,6 +4,7 @@ import type { FallbackOptions } from '../../market/fallback';
 import { createMarketGateway, type MarketGateway } from '../../market/marketGateway';
 import { createServerClock, type ServerClock } from '../../market/serverClock';
 import type { Services } from '../../services';
+import { createPauseCache } from '../../storage/pauseCache';
 import { createSymbolCache } from '../../storage/symbolCache';
 import type { StockKeyStore } from '../stockKeyStore';
 import type { UserDataStore } from '../userDataStore';
@@ -29,6 +30,7 @@ export function createMarketStores(
     ...services,
     clock,
     getSymbolCache: (exchangeId) => createSymbolCache(services, exchangeId),
+    getPauseCache: (source) => createPauseCache(services, source),
     readStockApiKey: stockKey.readKey,
   });
   const context = { services, clock, gateway, userData, getFallbackOptions };

@@ -5,7 +5,7 @@ import { createQuoteCache } from '../../storage/quoteCache';
 import { createStore, type ReadableStore } from '../store';
 import { isInstrumentCurrent, type MarketContext } from './marketContext';
 import { getQuoteEntry, type QuoteEntries, type QuoteEntry } from './quoteEntry';
-import { addRollingChange, loadRollingChangeSeries } from './rollingChange';
+import { addRollingChange, fetchReferenceSeries, loadReferenceSeries } from './rollingChange';
 import type { SeriesStore } from './seriesStore';
 
 /** The last price of each instrument. No method rejects: a failure is recorded in the entry. */
@@ -26,8 +26,12 @@ export interface QuoteStore extends ReadableStore<QuoteEntries> {
 }
 
 /** OKX can return an older ticker after a newer one. */
-function isOutOfOrder(quote: Quote, { quote: previous, isStale }: QuoteEntry): boolean {
-  return !isStale && previous?.source === quote.source && quote.serverTime < previous.serverTime;
+function isOutOfOrder(quote: Quote, previous: Quote | null): boolean {
+  return (
+    previous?.source === quote.source &&
+    quote.serverTime < previous.serverTime &&
+    !isQuoteExpired(previous, Date.now())
+  );
 }
 
 export function createQuoteStore(context: MarketContext, series: SeriesStore): QuoteStore {
@@ -66,13 +70,14 @@ export function createQuoteStore(context: MarketContext, series: SeriesStore): Q
     if (quote !== entry.quote) setEntry(instrumentId, { ...entry, quote });
   }
 
-  function acceptQuote(instrument: Instrument, fetchedQuote: Quote): Quote | null {
+  async function acceptQuote(instrument: Instrument, fetchedQuote: Quote): Promise<Quote | null> {
+    await loadReferenceSeries(fetchedQuote, instrument.id, series);
     if (!isInstrumentCurrent(userData, instrument)) return null;
-    if (isOutOfOrder(fetchedQuote, getEntry(instrument.id))) return null;
+    if (isOutOfOrder(fetchedQuote, getEntry(instrument.id).quote)) return null;
     const quote = addRollingChange(fetchedQuote, instrument.id, series);
     setEntry(instrument.id, { quote, error: null, isStale: false });
-    if (fetchedQuote.changePct === null && services.appLifecycle.isForeground()) {
-      void loadRollingChangeSeries(quote, instrument, series, () =>
+    if (services.appLifecycle.isForeground()) {
+      void fetchReferenceSeries(fetchedQuote, instrument, series, () =>
         updateRollingChange(instrument.id),
       );
     }

@@ -6,6 +6,10 @@ import type { SeriesStore } from './seriesStore';
 
 // Kraken's ticker has no rolling 24 h change, so the change is derived from cached candles.
 
+function lacksRollingChange({ changePct, source }: Quote): boolean {
+  return changePct === null && source !== STOCK_SOURCE_ID;
+}
+
 function findChangePct(
   quote: Quote,
   instrumentId: string,
@@ -22,29 +26,42 @@ export function addRollingChange(
   instrumentId: string,
   seriesStore: SeriesStore,
 ): Quote {
-  if (quote.changePct !== null || quote.source === STOCK_SOURCE_ID) return quote;
+  if (!lacksRollingChange(quote)) return quote;
   const changePct =
     findChangePct(quote, instrumentId, '5m', seriesStore) ??
     findChangePct(quote, instrumentId, '1h', seriesStore);
   return changePct === null ? quote : { ...quote, changePct };
 }
 
+/** Reads the cached series that holds the price 24 h before `quote`. It sends no request. */
+export async function loadReferenceSeries(
+  quote: Quote,
+  instrumentId: string,
+  seriesStore: SeriesStore,
+): Promise<void> {
+  if (!lacksRollingChange(quote)) return;
+  await seriesStore.loadSeries(instrumentId, '5m');
+  if (findChangePct(quote, instrumentId, '5m', seriesStore) === null) {
+    await seriesStore.loadSeries(instrumentId, '1h');
+  }
+}
+
 /**
- * Loads the series that hold the price 24 h before `quote`, and calls `onLoad` after each: first
+ * Fetches the series that hold the price 24 h before `quote`, and calls `onFetch` after each: first
  * 1H, which the list usually requests anyway, then the more exact 5M. One fetch lasts for a day.
  */
-export async function loadRollingChangeSeries(
+export async function fetchReferenceSeries(
   quote: Quote,
   instrument: Instrument,
   seriesStore: SeriesStore,
-  onLoad: () => void,
+  onFetch: () => void,
 ): Promise<void> {
-  if (instrument.kind === 'stock') return;
+  const hasReference = (timeframe: Timeframe): boolean =>
+    findChangePct(quote, instrument.id, timeframe, seriesStore) !== null;
+  if (!lacksRollingChange(quote) || hasReference('5m')) return;
   for (const timeframe of ['1h', '5m'] as const) {
-    await seriesStore.loadSeries(instrument.id, timeframe);
-    if (findChangePct(quote, instrument.id, timeframe, seriesStore) === null) {
-      await seriesStore.refreshSeriesIfDue(instrument, timeframe, PRIORITY.idle);
-    }
-    onLoad();
+    if (hasReference(timeframe)) continue;
+    await seriesStore.refreshSeriesIfDue(instrument, timeframe, PRIORITY.idle);
+    onFetch();
   }
 }

@@ -1,13 +1,14 @@
 import type { SourceId } from '../../engine/instrument';
 import { getNextFetchTime } from '../../engine/series';
 import { MINUTE_MS, SECOND_MS } from '../../engine/timeframe';
+import { isRecent } from '../../market/isRecent';
 import type { SeriesEntry } from './seriesEntry';
 
 const MIN_REQUEST_INTERVAL_MS = 30 * SECOND_MS;
 
 export interface SeriesAttempt {
   primarySource: SourceId;
-  /** Monotonic time at which the request settled. */
+  /** Device time at which the request settled. */
   settledAt: number;
 }
 
@@ -16,16 +17,13 @@ interface ScheduleInputs {
   primarySource: SourceId;
   lastAttempt: SeriesAttempt | undefined;
   serverTime: number;
-  monotonicTime: number;
 }
 
 /** A series is due when it is missing or failed, after a source change, and after a candle closes. */
 export function isSeriesDue(inputs: ScheduleInputs): boolean {
-  const { entry, primarySource, lastAttempt, serverTime, monotonicTime } = inputs;
+  const { entry, primarySource, lastAttempt, serverTime } = inputs;
   const hasTriedPrimary = lastAttempt?.primarySource === primarySource;
-  if (hasTriedPrimary && monotonicTime - lastAttempt.settledAt < MIN_REQUEST_INTERVAL_MS) {
-    return false;
-  }
+  if (hasTriedPrimary && isRecent(lastAttempt.settledAt, MIN_REQUEST_INTERVAL_MS)) return false;
   if (!entry.series || entry.error) return true;
   if (!hasTriedPrimary && entry.series.source !== primarySource) return true;
   const isFromFuture = entry.series.fetchedAt > serverTime + MINUTE_MS;

@@ -80,7 +80,9 @@ export function createSeriesStore(context: MarketContext): SeriesStore {
       );
       return { series, error: null };
     } catch (error) {
-      return { series: cachedSeries, error: toMarketError(error, instrument.primarySource) };
+      // A request to another source may have replaced `cachedSeries` meanwhile.
+      const series = getSeries(instrument.id, timeframe);
+      return { series, error: toMarketError(error, instrument.primarySource) };
     }
   }
 
@@ -91,7 +93,7 @@ export function createSeriesStore(context: MarketContext): SeriesStore {
   ): Promise<CandleSeries | null> {
     if (!isInstrumentCurrent(userData, instrument)) return null;
     const key = getSeriesKey(instrument.id, timeframe);
-    attempts.set(key, { primarySource: instrument.primarySource, settledAt: performance.now() });
+    attempts.set(key, { primarySource: instrument.primarySource, settledAt: Date.now() });
     setEntry(key, entry);
     if (entry.error || !entry.series) return null;
     await createSeriesCache(services, instrument.id, timeframe).write(entry.series);
@@ -119,11 +121,16 @@ export function createSeriesStore(context: MarketContext): SeriesStore {
       primarySource: instrument.primarySource,
       lastAttempt: attempts.get(getSeriesKey(instrument.id, timeframe)),
       serverTime: clock.getServerTime(),
-      monotonicTime: performance.now(),
     });
     if (isDue) return refreshSeries(instrument, timeframe, priority);
     return entry.error ? null : entry.series;
   };
+
+  function resetRetryDelays(): void {
+    for (const [key, { error }] of getState()) {
+      if (error) attempts.delete(key);
+    }
+  }
 
   async function pruneSeries(instrumentIds: readonly string[]): Promise<void> {
     const retainedKeys = new Set(
@@ -145,7 +152,7 @@ export function createSeriesStore(context: MarketContext): SeriesStore {
     loadSeries,
     refreshSeries,
     refreshSeriesIfDue,
-    resetRetryDelays: () => attempts.clear(),
+    resetRetryDelays,
     pruneSeries,
   };
 }
