@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_COLUMN_WIDTH, spacing } from '../theme/layout';
+import { useFocusedInputScrolling } from './form/useFocusedInputScrolling';
 import { Screen } from './Screen';
 
 interface ScrollScreenProps extends PropsWithChildren {
@@ -12,12 +13,17 @@ interface ScrollScreenProps extends PropsWithChildren {
 
 /** One centred, scrolling column for a form or a page. The keyboard covers none of it. */
 export function ScrollScreen({ header, footer, children }: ScrollScreenProps): ReactNode {
+  const scrollingProps = useFocusedInputScrolling();
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so it needs padding too.
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Screen maxWidth={MAX_COLUMN_WIDTH}>
         {header}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          {...scrollingProps}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
