@@ -8,14 +8,15 @@ const THEME_SETTLE_MS = 250;
 type CaptureState = (stateName: string) => Promise<void>;
 
 /**
- * Runs `scenario` at each window size. Each `captureState` call saves a light and a dark image as
+ * Runs `scenario` at each of `sizes`. Each `captureState` call saves a light and a dark image as
  * `screenshots/<size>/<stateName>-<scheme>.png`. An error in the console fails the scenario.
  */
 export function captureStates(
   title: string,
   scenario: (page: Page, captureState: CaptureState) => Promise<void>,
+  sizes = Object.values(WINDOW_SIZES),
 ) {
-  for (const size of Object.values(WINDOW_SIZES)) {
+  for (const size of sizes) {
     const sizeName = `${size.width}x${size.height}`;
 
     test(`${title} at ${sizeName}`, async ({ page }) => {
