@@ -1,8 +1,92 @@
-import type { ReactNode } from 'react';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../components/Banner';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { SegmentedControl, type Segment } from '../../components/SegmentedControl';
+import {
+  createStockDraft,
+  getInstrumentId,
+  MAX_INSTRUMENT_COUNT,
+  type Instrument,
+} from '../../engine/instrument';
+import { parseStockTicker } from '../../engine/stockTicker';
+import { INSTRUMENT_LIMIT_MESSAGE } from '../../engine/watchlist';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useStores } from '../../state/StoresProvider';
+import { spacing } from '../../theme/layout';
+import { AddFooter } from './AddFooter';
+import { CryptoSearch } from './CryptoSearch';
+import { QueryField } from './QueryField';
+import { StockLookup } from './StockLookup';
+import { usePairSearch } from './usePairSearch';
+import { useStockAccess } from './useStockAccess';
 
-export function AddInstrumentScreen(): ReactNode {
-  return <ScrollScreen header={<ScreenHeader title="AddInstrument" />} />;
+const KIND_SEGMENTS: readonly Segment<Instrument['kind']>[] = [
+  { value: 'crypto', label: 'Crypto' },
+  { value: 'stock', label: 'Stock' },
+];
+
+const INVALID_TICKER_MESSAGE = 'Enter a ticker of up to 5 letters, such as AAPL or BRK.B.';
+
+export function AddInstrumentScreen({ navigation }: StackScreenProps<'AddInstrument'>): ReactNode {
+  const { userData } = useStores();
+  // Read once, so that a new instrument is not shown as a duplicate while the screen slides out.
+  const [watchedInstruments] = useState(() => userData.getData().instruments);
+  const [kind, setKind] = useState<Instrument['kind']>('crypto');
+  const [text, setText] = useState('');
+  const query = text.trim();
+  const pairSearch = usePairSearch(query, watchedInstruments);
+  const stockAccess = useStockAccess();
+
+  const ticker = stockAccess === 'available' ? parseStockTicker(query) : null;
+  const stockDraft = ticker === null ? null : createStockDraft(ticker);
+  const draft = kind === 'crypto' ? pairSearch.draft : stockDraft;
+  const isTickerInvalid = kind === 'stock' && query !== '' && ticker === null;
+  const isListFull = watchedInstruments.length >= MAX_INSTRUMENT_COUNT;
+
+  const header = (
+    <>
+      <ScreenHeader title="Add instrument" onClose={() => navigation.goBack()} />
+      <View style={styles.controls}>
+        <SegmentedControl segments={KIND_SEGMENTS} value={kind} onChange={setKind} />
+        {(kind === 'crypto' || stockAccess === 'available') && (
+          <QueryField
+            kind={kind}
+            text={text}
+            error={isTickerInvalid ? INVALID_TICKER_MESSAGE : null}
+            onChangeText={setText}
+          />
+        )}
+      </View>
+    </>
+  );
+  const footer = draft && (
+    <AddFooter
+      // The key clears the error of a previous draft.
+      key={getInstrumentId(draft)}
+      draft={draft}
+      isWatched={watchedInstruments.some(({ id }) => id === getInstrumentId(draft))}
+      isListFull={isListFull}
+    />
+  );
+
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      {isListFull && (
+        <Banner icon={Info} title="Your list is full" message={INSTRUMENT_LIMIT_MESSAGE} />
+      )}
+      {kind === 'crypto' ? (
+        <CryptoSearch query={query} search={pairSearch} />
+      ) : (
+        <StockLookup access={stockAccess} selectedTicker={ticker} onSelectTicker={setText} />
+      )}
+    </ScrollScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: 10, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,8 +1,62 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
+import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { capitalizeText } from '../../format/text';
+import { useUserData } from '../../state/hooks/useUserData';
+import { spacing } from '../../theme/layout';
+import { AddInstrumentButton } from '../shared/AddInstrumentButton';
+import { EmptyWatchlist } from '../shared/EmptyWatchlist';
+import { describeFeedAge } from '../shared/priceFeed';
+import { PriceFeedBanner } from '../shared/PriceFeedBanner';
+import { ScoreTimeframeChip } from '../shared/ScoreTimeframeChip';
+import { usePriceFeed } from '../shared/usePriceFeed';
+import { CloudLegend } from './CloudDots';
+import { MAX_CELL_COUNT } from './gridLayout';
+import { OverviewGrid } from './OverviewGrid';
+
+/** From this window width, at the default text size, the legend fits beside the title. */
+const INLINE_LEGEND_MIN_WIDTH = 800;
+
+function OverviewHeader(): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const instrumentCount = useUserData((data) => data.instruments.length);
+  const feedAge = usePriceFeed(describeFeedAge) ?? '';
+  const scope =
+    instrumentCount > MAX_CELL_COUNT ? `first ${MAX_CELL_COUNT} of ${instrumentCount} · ` : '';
+  const isLegendInline = width >= INLINE_LEGEND_MIN_WIDTH * fontScale;
+  return (
+    <>
+      <ScreenHeader title="Overview" caption={capitalizeText(scope + feedAge)}>
+        {isLegendInline && <CloudLegend />}
+        <ScoreTimeframeChip />
+        <AddInstrumentButton />
+      </ScreenHeader>
+      {!isLegendInline && (
+        <View style={{ paddingBottom: spacing.sm }}>
+          <CloudLegend />
+        </View>
+      )}
+    </>
+  );
+}
 
 export function OverviewScreen(): ReactNode {
-  return <ScrollScreen header={<ScreenHeader title="Overview" />} />;
+  const instruments = useUserData((data) => data.instruments.slice(0, MAX_CELL_COUNT));
+  if (instruments.length === 0) {
+    return (
+      <Screen>
+        <ScreenHeader title="Overview" />
+        <EmptyWatchlist />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <OverviewHeader />
+      <PriceFeedBanner />
+      <OverviewGrid instruments={instruments} />
+    </Screen>
+  );
 }

@@ -1,0 +1,71 @@
+import { useMemo, useState } from 'react';
+
+import type { ExchangeId, Instrument, InstrumentDraft } from '../../engine/instrument';
+import {
+  buildSearchIndex,
+  isExactPairQuery,
+  searchPairs,
+  suggestPairs,
+  type ListedPair,
+} from '../../engine/symbolSearch';
+import { COIN_NAMES } from '../../format/coinNames';
+import { useSymbolLists } from '../../state/hooks/useSymbolLists';
+import { useSetting } from '../../state/hooks/useUserData';
+
+export interface PairSearch {
+  lists: ReturnType<typeof useSymbolLists>;
+  /** The matches of the query or, for an empty query, popular coins that are not watched yet. */
+  results: readonly ListedPair[];
+  /** The result that the user tapped. */
+  chosenPair: ListedPair | null;
+  /** `chosenPair`, or else the pair that the query names exactly. */
+  selectedPair: ListedPair | null;
+  draft: InstrumentDraft | null;
+  choosePair: (pairId: string | null) => void;
+  chooseSource: (exchangeId: ExchangeId) => void;
+}
+
+/** Uses the first of `preferredSources` that lists `pair`, or else the first exchange that does. */
+function createPairDraft(
+  { base, quote, exchangeIds }: ListedPair,
+  preferredSources: readonly ExchangeId[],
+): InstrumentDraft {
+  const primarySource = preferredSources.find((id) => exchangeIds.includes(id)) ?? exchangeIds[0];
+  return { kind: 'crypto', base, quote, primarySource };
+}
+
+export function usePairSearch(
+  query: string,
+  watchedInstruments: readonly Instrument[],
+): PairSearch {
+  const lists = useSymbolLists();
+  const defaultSource = useSetting('defaultSource');
+  // A choice applies only to the query for which it was made.
+  const [choice, setChoice] = useState<{ query: string; pairId: string | null } | null>(null);
+  const [chosenSource, chooseSource] = useState(defaultSource);
+
+  const index = useMemo(
+    () => buildSearchIndex(lists.symbolsByExchange, COIN_NAMES),
+    [lists.symbolsByExchange],
+  );
+  const results = useMemo(
+    () => (query === '' ? suggestPairs(index, watchedInstruments) : searchPairs(index, query)),
+    [index, query, watchedInstruments],
+  );
+
+  const chosenPairId = choice?.query === query ? choice.pairId : null;
+  const chosenPair = results.find(({ pairId }) => pairId === chosenPairId) ?? null;
+  const [firstResult] = results;
+  const exactPair = firstResult && isExactPairQuery(query, firstResult) ? firstResult : null;
+  const selectedPair = chosenPair ?? exactPair;
+
+  return {
+    lists,
+    results,
+    chosenPair,
+    selectedPair,
+    draft: selectedPair && createPairDraft(selectedPair, [chosenSource, defaultSource]),
+    choosePair: (pairId) => setChoice({ query, pairId }),
+    chooseSource,
+  };
+}
