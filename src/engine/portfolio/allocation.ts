@@ -1,13 +1,13 @@
 import { sum } from 'd3-array';
 
+import type { Instrument } from '../instrument';
 import type { Holding } from './portfolio';
 
 const MAX_SLICE_COUNT = 7;
 
 export interface AllocationSlice {
   /** Null for the remainder, which combines the smallest holdings. */
-  instrument: Holding['instrument'] | null;
-  value: number;
+  instrument: Instrument | null;
   /** The slice's part of the total value, from 0 to 1. */
   fraction: number;
 }
@@ -18,17 +18,12 @@ export interface AllocationSlice {
  */
 export function calculateAllocation(holdings: readonly Holding[]): AllocationSlice[] {
   const totalValue = sum(holdings, ({ valuation }) => valuation?.value);
-
-  function createSlice(instrument: AllocationSlice['instrument'], value: number): AllocationSlice {
-    return { instrument, value, fraction: value / totalValue };
-  }
-
   const slices = holdings.flatMap(({ instrument, valuation }) =>
-    valuation ? [createSlice(instrument, valuation.value)] : [],
+    valuation ? [{ instrument, fraction: valuation.value / totalValue }] : [],
   );
   if (slices.length <= MAX_SLICE_COUNT) return slices;
 
   const remainderIndex = MAX_SLICE_COUNT - 1;
-  const remainderValue = sum(slices.slice(remainderIndex), ({ value }) => value);
-  return [...slices.slice(0, remainderIndex), createSlice(null, remainderValue)];
+  const remainderFraction = sum(slices.slice(remainderIndex), ({ fraction }) => fraction);
+  return [...slices.slice(0, remainderIndex), { instrument: null, fraction: remainderFraction }];
 }
