@@ -37,7 +37,7 @@ export function ListRow({
           </Text>
         )}
       </View>
-      <View style={styles.trailing}>{children}</View>
+      {children !== undefined && <View style={styles.trailing}>{children}</View>}
     </>
   );
 
