@@ -1,9 +1,18 @@
 import type { AlertDraft } from '../engine/alerts/alertEdits';
 import type { TriggeredAlert } from '../engine/alerts/events';
 import { calculateChangePct } from '../engine/numbers';
-import type { AlertDirection, SignalEvent, SignalKind, TrendDirection } from '../engine/userData';
+import type { Timeframe } from '../engine/timeframe';
+import type {
+  AlertDirection,
+  SignalEvent,
+  SignalKind,
+  TrendDirection,
+  UserData,
+} from '../engine/userData';
+import { TIMEFRAME_LABELS } from './labels';
 import type { Locale } from './locale';
 import { formatExactNumber, formatPercent, formatPrice } from './numbers';
+import { formatList } from './text';
 import { formatTimestamp } from './time';
 
 /** Numbers in this format can be parsed by `Number`. */
@@ -62,4 +71,21 @@ export function formatCrossing(
 
 export function formatSignal({ kind, detail }: Pick<SignalEvent, 'kind' | 'detail'>): string {
   return SIGNAL_PHRASES[kind][detail];
+}
+
+/** Returns "4H and 1D". */
+export function formatTimeframeList(timeframes: readonly Timeframe[]): string {
+  return formatList(timeframes.map((timeframe) => TIMEFRAME_LABELS[timeframe]));
+}
+
+/** Returns "Last checked 09:40". */
+export function formatCheckStatus(
+  { alerts, signalCursors, settings }: UserData,
+  now: number,
+  locale: Locale,
+): string {
+  const hasActiveAlert = alerts.some(({ state }) => state === 'active');
+  if (!hasActiveAlert && signalCursors.length === 0) return 'Nothing to check';
+  if (settings.lastCheckedAt === null) return 'Waiting for the first check';
+  return `Last checked ${formatTimestamp(settings.lastCheckedAt, now, locale)}`;
 }

@@ -8,7 +8,7 @@ import type { NotificationTarget } from './notifier';
 const MAX_BARS_AGO = MAX_CANDLE_COUNT / 2;
 
 /** Selects the shortest timeframe that shows the crossing at time `now`. */
-export function getAlertTarget(
+export function getAlertChartTarget(
   { instrumentId, triggeredAt }: TriggeredAlert,
   now: number,
 ): NotificationTarget {
@@ -18,7 +18,7 @@ export function getAlertTarget(
   return { instrumentId, timeframe: shortestTimeframe ?? '1d', crosshairTime: triggeredAt };
 }
 
-export function getSignalTarget({
+export function getSignalChartTarget({
   instrumentId,
   timeframe,
   candleTime,

@@ -5,13 +5,16 @@ import type { Quote } from '../engine/quote';
 import { getSignalKey } from '../engine/signals/signalLog';
 import { TIMEFRAME_INTERVAL_MS } from '../engine/timeframe';
 import type { SignalEvent, UserData } from '../engine/userData';
-import { formatAlertTitle, formatCrossing, formatSignal } from '../format/alertText';
-import { TIMEFRAME_LABELS } from '../format/labels';
+import {
+  formatAlertTitle,
+  formatCrossing,
+  formatSignal,
+  formatTimeframeList,
+} from '../format/alertText';
 import type { Locale } from '../format/locale';
 import { formatPrice } from '../format/numbers';
-import { formatList } from '../format/text';
 import { formatTimestamp } from '../format/time';
-import { getAlertTarget, getSignalTarget } from './notificationTargets';
+import { getAlertChartTarget, getSignalChartTarget } from './notificationTargets';
 import type { LocalNotification } from './notifier';
 
 interface NotificationContext {
@@ -32,12 +35,12 @@ function buildAlertNotification(
     identifier: getAlertKey(alert),
     title: formatAlertTitle(alert, locale),
     body: `${crossing}.${currentPrice}`,
-    target: getAlertTarget(alert, now),
+    target: getAlertChartTarget(alert, now),
   };
 }
 
 function formatTimeframes(signals: readonly SignalEvent[]): string {
-  return formatList(signals.map(({ timeframe }) => TIMEFRAME_LABELS[timeframe]));
+  return formatTimeframeList(signals.map(({ timeframe }) => timeframe));
 }
 
 /** `simultaneousSignals` share one key. The notification opens the longest of their timeframes. */
@@ -57,7 +60,7 @@ function buildSignalNotification(
     identifier: getSignalKey(mainSignal),
     title: `${instrumentId} signal`,
     body: [...sentences, closeSentence].join(' '),
-    target: getSignalTarget(mainSignal),
+    target: getSignalChartTarget(mainSignal),
   };
 }
 

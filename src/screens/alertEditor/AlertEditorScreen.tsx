@@ -1,8 +1,100 @@
-import type { ReactNode } from 'react';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useState, type ReactNode } from 'react';
 
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/form/FormError';
+import { useLocale } from '../../components/LocaleProvider';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { useToast } from '../../components/Toast';
+import { findAlert, type AlertDraft } from '../../engine/alerts/alertEdits';
+import { formatAlertTitle } from '../../format/alertText';
+import type { StackScreenProps } from '../../navigation/routes';
+import { addAlert, disableAlert, editAlert } from '../../state/actions/alertActions';
+import { useStores } from '../../state/StoresProvider';
+import { playHaptic } from '../../theme/haptics';
+import { useAlertDeletion } from '../shared/useAlertDeletion';
+import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useSubmission } from '../shared/useSubmission';
+import { AlertFields } from './AlertFields';
+import { AlertPreview } from './AlertPreview';
+import { AlertStateBanner } from './AlertStateBanner';
+import { useAlertForm } from './useAlertForm';
 
-export function AlertEditorScreen(): ReactNode {
-  return <ScrollScreen header={<ScreenHeader title="AlertEditor" />} />;
+export function AlertEditorScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<'AlertEditor'>): ReactNode {
+  const stores = useStores();
+  const locale = useLocale();
+  const showToast = useToast();
+  const deleteAlert = useAlertDeletion();
+  // The alert at opening: a later save or deletion must not change the form while it closes.
+  const [alert] = useState(() =>
+    params?.alertId ? findAlert(stores.userData.getData(), params.alertId) : null,
+  );
+  const form = useAlertForm(alert, params);
+  const closeForm = useDiscardGuard(form.hasChanges);
+  const { isSubmitting, errorMessage, submitAction } = useSubmission();
+  const saveLabel = alert && alert.state !== 'active' ? 'Save and turn on' : 'Save';
+
+  function submitChange(writeChange: () => Promise<void>): void {
+    submitAction(async () => {
+      await writeChange();
+      playHaptic('success');
+      closeForm();
+    });
+  }
+
+  async function saveDraft(draft: AlertDraft): Promise<void> {
+    await (alert ? editAlert(stores, alert.id, draft) : addAlert(stores, draft));
+    showToast({ message: `Alert set: ${formatAlertTitle(draft, locale)}` });
+  }
+
+  function handleSave(): void {
+    const { draft } = form;
+    form.showErrors();
+    if (draft) submitChange(() => saveDraft(draft));
+    else playHaptic('warning');
+  }
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          title={alert ? 'Edit alert' : 'New alert'}
+          onClose={() => navigation.goBack()}
+        />
+      }
+      footer={
+        <>
+          <FormError message={errorMessage} />
+          <Button label={saveLabel} isBusy={isSubmitting} onPress={handleSave} />
+        </>
+      }
+    >
+      {alert && <AlertStateBanner alert={alert} />}
+      <AlertFields
+        form={form}
+        onSelectInstrument={(instrumentId) => navigation.setParams({ instrumentId })}
+        onAddInstrument={() => navigation.navigate('AddInstrument', { returnTo: 'AlertEditor' })}
+      />
+      <AlertPreview form={form} />
+      {alert?.state === 'active' && (
+        <Button
+          label="Turn off"
+          icon={BellOff}
+          variant="secondary"
+          onPress={() => submitChange(() => disableAlert(stores, alert.id))}
+        />
+      )}
+      {alert && (
+        <Button
+          label="Delete alert"
+          variant="destructiveLink"
+          onPress={() => submitChange(() => deleteAlert(alert.id))}
+        />
+      )}
+    </ScrollScreen>
+  );
 }

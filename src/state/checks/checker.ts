@@ -1,6 +1,7 @@
 import { getAlertCheckTimes } from '../../engine/alerts/alertCheck';
 import { getSignalScanTimes } from '../../engine/signals/signalScan';
 import { SECOND_MS } from '../../engine/timeframe';
+import { isRecent } from '../../market/isRecent';
 import { updateSettings } from '../actions/settingsActions';
 import { combineSubscriptions, runInForeground, startInterval } from '../foreground';
 import { LIST_POLL_INTERVAL_MS } from '../market/marketPoller';
@@ -14,6 +15,8 @@ import { watchFetchedQuotes } from './quoteWatcher';
 const RUN_TIMEOUT_MS = 25 * SECOND_MS;
 /** Shorter than the run, so that many alerts cannot prevent every scan for signals. */
 const ALERT_STEP_TIMEOUT_MS = 18 * SECOND_MS;
+/** An older run was suspended with the app, so its prices are out of date. */
+const MAX_JOINABLE_AGE_MS = 2 * RUN_TIMEOUT_MS;
 
 export interface Checker {
   /** Checks alerts, then signals. A second caller joins the run in progress. Never rejects. */
@@ -57,8 +60,7 @@ export function createChecker(dependencies: CheckDependencies): Checker {
   let activeRun: { startedAt: number; result: Promise<void> } | null = null;
 
   function runChecks(): Promise<void> {
-    // An older run was suspended with the app, so its prices are out of date.
-    if (activeRun && Date.now() - activeRun.startedAt <= RUN_TIMEOUT_MS) return activeRun.result;
+    if (activeRun && isRecent(activeRun.startedAt, MAX_JOINABLE_AGE_MS)) return activeRun.result;
 
     const result = executeRun(context)
       .catch((error: unknown) => logError('runChecks failed', error))

@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+
+import { DECIMAL_POINT_LOCALE } from '../../../test/fixtures/locales';
+import { START_TIME } from '../../../test/fixtures/time';
+import { buildAlert } from '../../../test/fixtures/userData';
+import { formatAlertSubtitle } from './alertSubtitle';
+
+test.each([
+  ['live', 100, '5.00% away'],
+  ['cached', 100, '5.00% away · cached'],
+  ['failed', null, 'No price'],
+  ['key_needed', null, 'Key needed'],
+  ['loading', null, 'Loading the price…'],
+] as const)('with status %s and price %s the subtitle is "%s"', (status, price, expectedText) => {
+  const priceView = { status, price, tickSize: null };
+
+  expect(
+    formatAlertSubtitle(buildAlert({ target: 105 }), priceView, START_TIME, DECIMAL_POINT_LOCALE),
+  ).toBe(expectedText);
+});
