@@ -1,30 +1,38 @@
 import type { AnalysisResult } from '../engine/analysis/analyzeCandles';
 import { calculateChangePct } from '../engine/numbers';
+import { roundTarget } from './alertText';
 import type { Locale } from './locale';
 import { formatPercent, formatPrice } from './numbers';
-import { parseDecimal } from './parseDecimal';
 
 export interface Level {
   name: string;
   /** Exactly the value that `priceText` shows, so an alert at `price` has no hidden digits. */
   price: number;
   priceText: string;
-  /** The move from the current price to the level. */
+  /** The move from the last price to the level. */
   distanceText: string;
+}
+
+interface LastPrice {
+  /** Without a price, distances are measured from the last close. */
+  price: number | null;
+  tickSize: number | null;
 }
 
 /** Returns the rows of "Levels to watch": Kijun, cloud top and cloud bottom. */
 export function formatLevels(
-  { kijun, spanA, spanB }: AnalysisResult,
-  currentPrice: number,
+  { close, kijun, spanA, spanB }: AnalysisResult,
+  { price: lastPrice, tickSize }: LastPrice,
   locale: Locale,
 ): Level[] {
-  function formatLevel(name: string, exactPrice: number): Level {
-    const priceText = formatPrice(exactPrice, locale);
-    // `parseDecimal` reads every positive price that `formatPrice` writes.
-    const price = parseDecimal(priceText, locale.decimalSeparator)!;
-    const distanceText = formatPercent(calculateChangePct(currentPrice, price), locale);
-    return { name, price, priceText, distanceText };
+  function formatLevel(name: string, calculatedPrice: number): Level {
+    const price = roundTarget(calculatedPrice, tickSize);
+    return {
+      name,
+      price,
+      priceText: formatPrice(price, locale, tickSize),
+      distanceText: formatPercent(calculateChangePct(lastPrice ?? close, price), locale),
+    };
   }
 
   return [

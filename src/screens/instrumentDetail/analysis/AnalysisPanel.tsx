@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { GLOSSARY } from '../../../components/explanations/glossary';
 import { useSheet } from '../../../components/sheet/SheetProvider';
 import type { AnalysisItemId } from '../../../format/analysisItems';
 import { useSeries } from '../../../state/hooks/useSeries';
@@ -32,14 +33,20 @@ export const AnalysisPanel = memo(function AnalysisPanel({
   ...selection
 }: AnalysisPanelProps): ReactNode {
   const instrumentId = selection.instrument.id;
-  const { openSheet } = useSheet();
+  const { openSheet, closeSheet } = useSheet();
   const { analysis: currentAnalysis, errorKind } = useSeries(instrumentId, selection.timeframe);
   const view = useAnalysisView(selection);
 
+  function showOnChart(openTime: number): void {
+    closeSheet();
+    onShowOnChart(openTime);
+  }
+
   function explainItem(itemId: AnalysisItemId): void {
     openSheet({
+      title: GLOSSARY[itemId].title,
       content: (
-        <ItemSheetContent itemId={itemId} selection={selection} onShowOnChart={onShowOnChart} />
+        <ItemSheetContent itemId={itemId} selection={selection} onShowOnChart={showOnChart} />
       ),
     });
   }
@@ -65,7 +72,7 @@ export const AnalysisPanel = memo(function AnalysisPanel({
           onCreateAlert={onCreateAlert}
         />
       )}
-      <PositionsSection instrumentId={instrumentId} />
+      <PositionsSection instrument={selection.instrument} />
     </View>
   );
 });

@@ -65,7 +65,7 @@ export const LevelsSection = memo(function LevelsSection({
   onCreateAlert,
 }: LevelsSectionProps): ReactNode {
   const locale = useLocale();
-  const { price } = usePrice(instrumentId);
+  const priceView = usePrice(instrumentId);
   const alertTargets = useUserData(({ alerts }) =>
     alerts
       .filter((alert) => alert.instrumentId === instrumentId && alert.state === 'active')
@@ -73,7 +73,7 @@ export const LevelsSection = memo(function LevelsSection({
   );
   return (
     <ListSection title={title}>
-      {formatLevels(analysis, price ?? analysis.close, locale).map((level) => (
+      {formatLevels(analysis, priceView, locale).map((level) => (
         <LevelRow
           key={level.name}
           level={level}

@@ -5,84 +5,55 @@ import { memo, type ReactNode } from 'react';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/list/ListRow';
 import { ListSection } from '../../../components/list/ListSection';
-import { useLocale } from '../../../components/LocaleProvider';
 import { Text } from '../../../components/Text';
+import type { Instrument } from '../../../engine/instrument';
+import type { PositionEntry } from '../../../engine/portfolio/currencyGroups';
 import { calculateValuation } from '../../../engine/portfolio/valuation';
-import type { Position } from '../../../engine/userData';
-import { formatPnl, formatQuantityAtPrice, formatValue } from '../../../format/valuation';
+import { describePosition } from '../../../format/portfolio';
 import type { StackNavigation } from '../../../navigation/routes';
 import { usePrice } from '../../../state/hooks/usePrice';
-import { useSetting, useUserData } from '../../../state/hooks/useUserData';
-import { WrappingRow } from './WrappingRow';
+import { useUserData } from '../../../state/hooks/useUserData';
+import { PositionFigures } from '../../portfolio/PositionFigures';
+import { useAmountOptions } from '../../portfolio/useAmountOptions';
 
-interface PositionFiguresProps {
-  position: Position;
-  price: number | null;
-}
-
-function PositionFigures({ position, price }: PositionFiguresProps): ReactNode {
-  const { currency, broker } = position;
-  const options = { currency, locale: useLocale(), hideAmounts: useSetting('hideAmounts') };
+function PositionRow(entry: PositionEntry): ReactNode {
+  const { position } = entry;
+  const navigation = useNavigation<StackNavigation>();
+  const options = useAmountOptions(position.currency);
+  const { status, price } = usePrice(position.instrumentId);
   const valuation =
     price === null ? null : calculateValuation(position, { price, changePct: null });
-  const pnl = formatPnl(valuation, options);
   return (
-    <>
-      <WrappingRow>
-        <Text variant="numberHeading">
-          {formatValue(valuation && valuation.value, options)}{' '}
-          <Text variant="caption" color="textMuted">
-            {currency}
-          </Text>
-        </Text>
-        <Text variant="number" color={pnl.tone === 'neutral' ? 'textMuted' : pnl.tone}>
-          {pnl.text}
-        </Text>
-      </WrappingRow>
-      <WrappingRow>
-        <Text variant="numberCaption" color="textMuted">
-          {formatQuantityAtPrice(position, options)}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {broker}
-        </Text>
-      </WrappingRow>
-    </>
+    <ListRow
+      aria-label={describePosition(position, valuation, status, options)}
+      title={<PositionFigures {...entry} valuation={valuation} status={status} options={options} />}
+      onPress={() => navigation.navigate('PositionEditor', { positionId: position.id })}
+    />
   );
 }
 
 export const PositionsSection = memo(function PositionsSection({
-  instrumentId,
+  instrument,
 }: {
-  instrumentId: string;
+  instrument: Instrument;
 }): ReactNode {
   const navigation = useNavigation<StackNavigation>();
-  const { price, cachedAt } = usePrice(instrumentId);
   const positions = useUserData((data) =>
-    data.positions.filter((position) => position.instrumentId === instrumentId),
+    data.positions.filter((position) => position.instrumentId === instrument.id),
   );
-  const isHeld = positions.length > 0;
   return (
-    <ListSection
-      title={positions.length > 1 ? 'Your positions' : 'Your position'}
-      footnote={isHeld && cachedAt !== null ? 'Valued at the last known price.' : undefined}
-    >
+    <ListSection title={positions.length > 1 ? 'Your positions' : 'Your position'}>
       {positions.map((position) => (
-        <ListRow
-          key={position.id}
-          accessibilityHint="Edits the position"
-          title={<PositionFigures position={position} price={price} />}
-          onPress={() => navigation.navigate('PositionEditor', { positionId: position.id })}
-        />
+        <PositionRow key={position.id} position={position} instrument={instrument} />
       ))}
       <ListRow
         leading={<Icon glyph={Plus} color="accent" />}
         title={
           <Text variant="bodyStrong" color="accent">
-            {isHeld ? 'Record another position' : 'Record a position'}
+            {positions.length > 0 ? 'Record another position' : 'Record a position'}
           </Text>
         }
-        onPress={() => navigation.navigate('PositionEditor', { instrumentId })}
+        onPress={() => navigation.navigate('PositionEditor', { instrumentId: instrument.id })}
       />
     </ListSection>
   );
