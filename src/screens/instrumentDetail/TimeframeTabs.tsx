@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { CloudDot } from '../../components/CloudDot';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import type { CloudPosition } from '../../engine/analysis/cloud';
 import type { Timeframe } from '../../engine/timeframe';
 import {
   CLOUD_POSITION_LABELS,
@@ -11,21 +12,27 @@ import {
 import { useStoreSelector } from '../../state/hooks/useStoreSelector';
 import { getAnalysis, getSeriesEntry } from '../../state/market/seriesEntry';
 import { useStores } from '../../state/StoresProvider';
+import type { Detail } from './useDetail';
 
-interface TimeframeTabsProps {
+/** Returns the accessible name of a timeframe's tab: "1 hour, Above cloud". */
+export function describeTimeframe(timeframe: Timeframe, position: CloudPosition | null): string {
+  const name = TIMEFRAME_SPOKEN_LABELS[timeframe];
+  return position ? `${name}, ${CLOUD_POSITION_LABELS[position]}` : name;
+}
+
+interface CloudTabsProps {
   instrumentId: string;
   timeframes: readonly Timeframe[];
   value: Timeframe;
   onChange: (timeframe: Timeframe) => void;
 }
 
-/** One tab per timeframe, each with its cloud position. */
-export const TimeframeTabs = memo(function TimeframeTabs({
+const CloudTabs = memo(function CloudTabs({
   instrumentId,
   timeframes,
   value,
   onChange,
-}: TimeframeTabsProps): ReactNode {
+}: CloudTabsProps): ReactNode {
   const cloudPositions = useStoreSelector(useStores().series, (entries) =>
     timeframes.map(
       (timeframe) =>
@@ -34,15 +41,25 @@ export const TimeframeTabs = memo(function TimeframeTabs({
   );
   const segments = timeframes.map((timeframe, index) => {
     const position = cloudPositions[index] ?? null;
-    const spokenLabel = TIMEFRAME_SPOKEN_LABELS[timeframe];
     return {
       value: timeframe,
       label: TIMEFRAME_LABELS[timeframe],
-      accessibilityLabel: position
-        ? `${spokenLabel}, ${CLOUD_POSITION_LABELS[position]}`
-        : spokenLabel,
+      accessibilityLabel: describeTimeframe(timeframe, position),
       leading: <CloudDot position={position} />,
     };
   });
   return <SegmentedControl segments={segments} value={value} onChange={onChange} />;
 });
+
+/** One tab per available timeframe, each with its cloud position. */
+export function TimeframeTabs({ detail }: { detail: Detail }): ReactNode {
+  const { instrument, availableTimeframes, timeframe, actions } = detail;
+  return (
+    <CloudTabs
+      instrumentId={instrument.id}
+      timeframes={availableTimeframes}
+      value={timeframe}
+      onChange={actions.selectChart}
+    />
+  );
+}

@@ -1,48 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FavouriteButton } from '../../../components/FavouriteButton';
 import { IconButton } from '../../../components/IconButton';
+import { useLocale } from '../../../components/LocaleProvider';
 import { BackButton } from '../../../components/ScreenHeader';
 import type { Instrument } from '../../../engine/instrument';
-import type { Timeframe } from '../../../engine/timeframe';
+import { TIMEFRAME_LABELS } from '../../../format/labels';
+import { formatPrice } from '../../../format/numbers';
+import { formatCandleTime } from '../../../format/time';
 import { setFavourite } from '../../../state/actions/instrumentActions';
+import { usePrice } from '../../../state/hooks/usePrice';
 import { useStores } from '../../../state/StoresProvider';
 import { spacing } from '../../../theme/layout';
 import { useActionRunner } from '../../shared/useActionRunner';
+import type { Detail } from '../useDetail';
 import { InstrumentTitle } from './InstrumentTitle';
 
-interface DetailHeaderProps extends PropsWithChildren {
-  instrument: Instrument;
-  timeframe: Timeframe;
-  onBack: () => void;
-  onAddAlert: () => void;
-}
-
-export function DetailHeader({
+const FavouriteToggle = memo(function FavouriteToggle({
   instrument,
-  timeframe,
-  onBack,
-  onAddAlert,
-}: DetailHeaderProps): ReactNode {
+}: {
+  instrument: Instrument;
+}): ReactNode {
   const stores = useStores();
   const runAction = useActionRunner();
   return (
+    <FavouriteButton
+      symbol={instrument.displaySymbol}
+      isFavourite={instrument.isFavourite}
+      onChange={(isFavourite) => runAction(() => setFavourite(stores, instrument.id, isFavourite))}
+      variant="muted"
+    />
+  );
+});
+
+interface DetailHeaderProps extends PropsWithChildren {
+  detail: Detail;
+  /** True once the price has scrolled out of view. The caption then repeats it. */
+  isScrolled?: boolean;
+}
+
+function useCaption(
+  { instrument, timeframe, selectedCandle }: Detail,
+  isScrolled: boolean,
+): string | undefined {
+  const locale = useLocale();
+  const { price, tickSize } = usePrice(instrument.id);
+  const suffix = ` · ${TIMEFRAME_LABELS[timeframe]}`;
+  if (selectedCandle) return formatCandleTime(selectedCandle.openTime, timeframe, locale) + suffix;
+  return isScrolled ? formatPrice(price, locale, tickSize) + suffix : undefined;
+}
+
+/** Children fill the space between the title and the buttons. */
+export function DetailHeader({
+  detail,
+  isScrolled = false,
+  children,
+}: DetailHeaderProps): ReactNode {
+  const { instrument, timeframe, crosshair, isFullScreen, actions, createAlert } = detail;
+  const navigation = useNavigation();
+  const caption = useCaption(detail, isScrolled);
+  return (
     <View style={styles.header}>
-      <BackButton onPress={onBack} />
+      <BackButton onPress={isFullScreen ? actions.toggleFullScreen : () => navigation.goBack()} />
       <View style={styles.title}>
-        <InstrumentTitle instrument={instrument} timeframe={timeframe} />
+        <InstrumentTitle instrument={instrument} timeframe={timeframe} caption={caption} />
       </View>
-      <FavouriteButton
-        symbol={instrument.displaySymbol}
-        isFavourite={instrument.isFavourite}
-        onChange={(isFavourite) =>
-          runAction(() => setFavourite(stores, instrument.id, isFavourite))
-        }
-        variant="muted"
-      />
-      <IconButton icon={BellPlus} label="Add price alert" variant="primary" onPress={onAddAlert} />
+      <View style={styles.content}>{children}</View>
+      <View style={styles.actions}>
+        <FavouriteToggle instrument={instrument} />
+        <IconButton
+          icon={BellPlus}
+          label="Add price alert"
+          variant="primary"
+          onPress={() => createAlert(crosshair?.price ?? null)}
+        />
+      </View>
     </View>
   );
 }
@@ -52,8 +87,10 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
-  title: { flex: 1 },
+  // The minimum fits a candle's time, so the content beside it does not move with the crosshair.
+  title: { flexShrink: 1, minWidth: 196, marginHorizontal: spacing.sm, flexDirection: 'row' },
+  content: { flex: 1 },
+  actions: { flexDirection: 'row', gap: spacing.xs, marginRight: -2 },
 });

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
@@ -9,9 +9,9 @@ import { SymbolText } from '../../../components/SymbolText';
 import { Text } from '../../../components/Text';
 import type { Instrument } from '../../../engine/instrument';
 import type { Timeframe } from '../../../engine/timeframe';
-import { SOURCE_NAMES } from '../../../format/labels';
 import { useSeries } from '../../../state/hooks/useSeries';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
+import { formatSourceTag } from '../../markets/cardText';
 import { useSourcePicker } from './useSourcePicker';
 
 interface InstrumentTitleProps {
@@ -22,15 +22,14 @@ interface InstrumentTitleProps {
 }
 
 /** The logo, the symbol and the source of the chart. For a pair it opens the source picker. */
-export function InstrumentTitle({
+export const InstrumentTitle = memo(function InstrumentTitle({
   instrument,
   timeframe,
   caption,
 }: InstrumentTitleProps): ReactNode {
   const openSourcePicker = useSourcePicker(instrument);
-  const source = useSeries(instrument.id, timeframe).series?.source ?? instrument.primarySource;
-  const sourceTag =
-    SOURCE_NAMES[source] + (source === instrument.primarySource ? '' : ' · fallback');
+  const { series } = useSeries(instrument.id, timeframe);
+  const sourceTag = formatSourceTag(instrument, { source: series?.source ?? null });
   const canChooseSource = instrument.kind === 'crypto';
 
   const content = (
@@ -70,10 +69,16 @@ export function InstrumentTitle({
       {content}
     </PressableScale>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  title: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  title: {
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
   texts: { flexShrink: 1 },
   source: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   // Gives the caption the source tag's height, so the symbol does not move.

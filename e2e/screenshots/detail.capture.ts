@@ -1,0 +1,92 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, tapButton, tapDevControls } from '../support/app';
+import { captureStates } from '../support/captureStates';
+import { getPointIn, holdAndDrag, pinchAround, swipeBetween } from '../support/touch';
+
+const LIST_POINT = { x: 180, y: 400 };
+const LIST_SCROLL_DISTANCE = 400;
+
+async function openDetail(page: Page, symbol: string) {
+  const card = getButton(page, new RegExp(`^${symbol},`));
+  await getButton(page, 'Markets tab').waitFor();
+  await page.mouse.move(LIST_POINT.x, LIST_POINT.y);
+  while (!(await card.isVisible())) {
+    await page.mouse.wheel(0, LIST_SCROLL_DISTANCE);
+    await page.waitForTimeout(100);
+  }
+  await card.tap();
+}
+
+captureStates('Detail chart', async (page, captureState) => {
+  const chart = page.getByTestId('chart-1h');
+  await openDetail(page, 'BTC/USDT');
+  await chart.waitFor();
+  await captureState('detail');
+
+  await holdAndDrag(page, await getPointIn(chart, 0.3, 0.2));
+  await captureState('detail-crosshair');
+
+  await tapButton(page, /^Set an alert at/);
+  await chart.tap({ position: { x: 20, y: 20 } });
+  await captureState('detail-alert-set');
+
+  await swipeBetween(page, await getPointIn(chart, 0.1, 0.4), await getPointIn(chart, 0.7, 0.4));
+  await page.getByRole('switch', { name: 'Show Lagging' }).tap();
+  await captureState('detail-panned');
+
+  await pinchAround(page, await getPointIn(chart, 0.45, 0.4), 260, 30);
+  await captureState('detail-zoomed-out');
+
+  await tapButton(page, /^Data source/);
+  await captureState('detail-source-picker');
+});
+
+captureStates('Detail full screen', async (page, captureState) => {
+  await openDetail(page, 'PEPE/USDT');
+  await tapButton(page, 'Full screen');
+  await captureState('detail-full-screen');
+
+  await holdAndDrag(page, await getPointIn(page.getByTestId('chart-1h'), 0.3, 0.3));
+  await captureState('detail-full-screen-crosshair');
+});
+
+captureStates('Detail limited data', async (page, captureState) => {
+  await openDetail(page, 'SPY');
+  await captureState('detail-stock-without-5m');
+
+  await tapButton(page, 'Back');
+  await openDetail(page, 'MON/USDT');
+  await page.getByRole('tab', { name: /^1 day/ }).tap();
+  await captureState('detail-short-history');
+});
+
+captureStates('Detail cached', async (page, captureState) => {
+  await openDetail(page, 'BTC/USDT');
+  await page.getByRole('tab', { name: /^1 day, / }).waitFor();
+  await tapDevControls(page, 'Binance');
+  await page.getByRole('tab', { name: /^4 hours/ }).tap();
+  await captureState('detail-fallback');
+
+  await tapDevControls(page, 'Offline');
+  await page.getByRole('tab', { name: /^1 hour/ }).tap();
+  await captureState('detail-cached');
+});
+
+captureStates('Detail errors', async (page, captureState) => {
+  await tapDevControls(page, 'Slow responses', 'Restore the sample');
+  await openDetail(page, 'BTC/USDT');
+  await captureState('detail-loading');
+
+  await tapDevControls(page, 'Slow responses', 'Offline', 'Restore the sample');
+  await openDetail(page, 'BTC/USDT');
+  await captureState('detail-error');
+
+  await tapDevControls(page, 'Offline', 'Binance', 'Delisted', 'Restore the sample');
+  await openDetail(page, 'BTC/USDT');
+  await captureState('detail-not-trading');
+
+  await tapDevControls(page, 'Binance', 'US stock', 'Rejected key', 'Restore the sample');
+  await openDetail(page, 'AAPL');
+  await captureState('detail-key-needed');
+});

@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  useAnimatedReaction,
+  useSharedValue,
+  withDecay,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { ChartFrame } from '../geometry/chartFrame';
+import { panViewport, zoomViewport, type AnchorUpdate } from '../geometry/viewport';
+import { useStableCallback } from './useStableCallback';
+
+const PAN_ACTIVATION_DISTANCE = 8;
+/** A touch that first moves this far vertically is left to the page's scroll view. */
+const SCROLL_ACTIVATION_DISTANCE = 12;
+
+interface ViewportGesture {
+  gesture: ComposedGesture;
+  stopMomentum: () => void;
+}
+
+/** Pans with momentum, and zooms around the fingers. */
+export function useViewportGesture(
+  { data, layout }: ChartFrame,
+  onAnchorUpdate: (update: AnchorUpdate) => void,
+): ViewportGesture {
+  const { timeframe } = data;
+  // Changes are sent as increments, so a refresh in the middle of a gesture causes no jump.
+  const applyPan = useStableCallback((distance: number) =>
+    onAnchorUpdate((anchor) => panViewport(data, anchor, distance / layout.plotWidth)),
+  );
+  const applyZoom = useStableCallback((scale: number, focalX: number) =>
+    onAnchorUpdate((anchor) => zoomViewport(data, anchor, scale, focalX / layout.plotWidth)),
+  );
+
+  const totalPanDistance = useSharedValue(0);
+  useAnimatedReaction(
+    () => totalPanDistance.get(),
+    (distance, previousDistance) => {
+      const increment = distance - (previousDistance ?? 0);
+      if (increment !== 0) scheduleOnRN(applyPan, increment);
+    },
+  );
+
+  const gesture = useMemo(() => {
+    const pan = Gesture.Pan()
+      .withTestId(`pan-${timeframe}`)
+      .averageTouches(true)
+      .activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
+      .failOffsetY([-SCROLL_ACTIVATION_DISTANCE, SCROLL_ACTIVATION_DISTANCE])
+      .onBegin(() => cancelAnimation(totalPanDistance))
+      .onChange(({ changeX }) => totalPanDistance.set(totalPanDistance.get() + changeX))
+      .onEnd(({ velocityX }) => totalPanDistance.set(withDecay({ velocity: velocityX })));
+    const pinch = Gesture.Pinch()
+      .withTestId(`pinch-${timeframe}`)
+      .onChange(({ scaleChange, focalX }) => scheduleOnRN(applyZoom, scaleChange, focalX));
+    return Gesture.Simultaneous(pan, pinch);
+  }, [timeframe, totalPanDistance, applyZoom]);
+
+  return { gesture, stopMomentum: () => cancelAnimation(totalPanDistance) };
+}

@@ -1,0 +1,43 @@
+import { memo, type ReactNode } from 'react';
+import { G } from 'react-native-svg';
+
+import type { ChartFrame } from '../geometry/chartFrame';
+import { buildHorizontalLines } from '../geometry/pathCommands';
+import type { PriceTag, PriceTagKind } from '../geometry/priceTags';
+import { Pane, Stroke } from './svgPrimitives';
+
+const LAST_PRICE_DASH_PATTERN = [1.5, 3];
+const LEVEL_DASH_PATTERN = [5, 4];
+
+interface LevelLinesProps {
+  frame: ChartFrame;
+  tags: readonly PriceTag[];
+}
+
+/** Horizontal lines at the last price, the active alerts and the average purchase price. */
+export const LevelLines = memo(function LevelLines({ frame, tags }: LevelLinesProps): ReactNode {
+  const { plotWidth, pricePane } = frame.layout;
+
+  function buildLines(kind: PriceTagKind): string {
+    const visibleTags = tags.filter((tag) => tag.kind === kind && tag.overflow === null);
+    return buildHorizontalLines(
+      visibleTags.map(({ lineY }) => lineY),
+      plotWidth,
+    );
+  }
+
+  return (
+    <Pane width={plotWidth} bounds={pricePane}>
+      <Stroke path={buildLines('average')} color="textMuted" dashPattern={LEVEL_DASH_PATTERN} />
+      <G testID="alerts-layer">
+        <Stroke path={buildLines('alert')} color="accent" dashPattern={LEVEL_DASH_PATTERN} />
+      </G>
+      <Stroke path={buildLines('risingPrice')} color="gain" dashPattern={LAST_PRICE_DASH_PATTERN} />
+      <Stroke
+        path={buildLines('fallingPrice')}
+        color="loss"
+        dashPattern={LAST_PRICE_DASH_PATTERN}
+      />
+    </Pane>
+  );
+});
