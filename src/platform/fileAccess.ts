@@ -3,14 +3,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { FileAccess, PickedFile } from '../services';
+import type { ErrorLogger, FileAccess, PickedFile } from '../services';
 
 function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
-/** Deletes the copy that `shareTextFile` leaves behind on Android, or after a crash. */
-export function deleteExportedFiles(): void {
+function deleteExportedFiles(): void {
   const exportDirectory = getExportDirectory();
   if (exportDirectory.exists) exportDirectory.delete();
 }
@@ -41,3 +40,12 @@ async function pickFile(): Promise<PickedFile | null> {
 }
 
 export const fileAccess: FileAccess = { shareTextFile, pickFile };
+
+/** Deletes, at startup, the file that `shareTextFile` left on Android or before a crash. */
+export function deleteLeftoverExport(logError: ErrorLogger): void {
+  try {
+    deleteExportedFiles();
+  } catch (error) {
+    logError('deleteExportedFiles failed', error);
+  }
+}
