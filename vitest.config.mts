@@ -5,7 +5,9 @@ process.env.TZ = 'America/Los_Angeles';
 
 export default defineConfig({
   test: {
-    include: ['{src,dev,test,plugins}/**/*.test.ts'],
+    include: ['{src,dev,test}/**/*.test.ts'],
+    // `npm run test:build` runs these.
+    exclude: ['test/build/**'],
     setupFiles: ['test/setupVitest.ts'],
     testTimeout: 60_000,
   },
