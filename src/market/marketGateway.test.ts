@@ -1,0 +1,253 @@
+import { describe, expect, test, vi } from 'vitest';
+
+import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { VALID_STOCK_API_KEY } from '../../test/fakes/FakeMarket';
+import { alignClosedCandles, createFlatCandles } from '../../test/fixtures/candles';
+import { START_TIME } from '../../test/fixtures/time';
+import { buildInstrument } from '../../test/fixtures/userData';
+import {
+  installFakeClock,
+  loadStores,
+  settleRequest,
+  takeRequests,
+} from '../../test/support/marketStores';
+import type { CandleSeries } from '../engine/series';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../engine/timeframe';
+import type { FallbackOptions } from './fallback';
+import { PRIORITY } from './requestQueue';
+
+installFakeClock();
+
+const DEFAULT_OPTIONS: FallbackOptions = { fallbackEnabled: true, lastAcceptedPrice: null };
+
+async function createGateway(instrumentId = 'BTC/USDT', services = createFakeServices()) {
+  const stores = await loadStores(services);
+  const instrument = buildInstrument(instrumentId);
+  return {
+    ...stores,
+    market: services.market,
+    setCloses: (closes: number[]) =>
+      services.market.setCandles(
+        instrumentId,
+        '1h',
+        alignClosedCandles(createFlatCandles(closes), '1h'),
+      ),
+    fetchQuote: (options?: Partial<FallbackOptions>) =>
+      settleRequest(stores.gateway.fetchQuote(instrument, { ...DEFAULT_OPTIONS, ...options })),
+    fetchSeries: (cachedSeries: CandleSeries | null = null, options?: Partial<FallbackOptions>) =>
+      settleRequest(
+        stores.gateway.fetchSeries(
+          instrument,
+          { timeframe: '1h', cachedSeries, getPriority: () => PRIORITY.visible },
+          { ...DEFAULT_OPTIONS, ...options },
+        ),
+      ),
+  };
+}
+
+const getCloses = ({ closedCandles }: CandleSeries) => closedCandles.map(({ close }) => close);
+
+describe('when the primary source times out', () => {
+  async function createFailingGateway() {
+    const context = await createGateway();
+    context.market.failSource('binance', 'timeout');
+    return context;
+  }
+
+  test('a quote comes from the next exchange that works and lists the pair', async () => {
+    const { market, fetchQuote } = await createFailingGateway();
+    market.failSource('okx', 'server');
+    market.delistInstrument('BTC/USDT', 'bybit');
+
+    expect((await fetchQuote()).source).toBe('coinbase');
+  });
+
+  test('its error is reported when every other exchange fails too', async () => {
+    const { market, fetchQuote } = await createGateway();
+    market.disconnectNetwork();
+    market.failSource('binance', 'timeout');
+
+    await expect(fetchQuote()).rejects.toMatchObject({ kind: 'timeout', source: 'binance' });
+  });
+
+  test('no other exchange is contacted with fallback off', async () => {
+    const { market, fetchQuote } = await createFailingGateway();
+
+    await expect(fetchQuote({ fallbackEnabled: false })).rejects.toMatchObject({ kind: 'timeout' });
+    expect(takeRequests(market)).toEqual(['binance symbols']);
+  });
+
+  test.each([
+    [130_000, 'okx'],
+    [130_001, 'bybit'],
+    [32_500, 'okx'],
+    [32_499, 'bybit'],
+  ])('an OKX price of %i after 65,000 selects %s', async (price, expectedSource) => {
+    const { market, fetchQuote } = await createFailingGateway();
+    market.setPrice('BTC/USDT', price, ['okx']);
+
+    expect((await fetchQuote({ lastAcceptedPrice: 65_000 })).source).toBe(expectedSource);
+  });
+
+  test('fallback candles of another coin with the same ticker are rejected', async () => {
+    const { fetchSeries, setCloses } = await createFailingGateway();
+    setCloses([0.00069]);
+
+    await expect(fetchSeries(null, { lastAcceptedPrice: 5.69 })).rejects.toThrow('binance timeout');
+  });
+
+  test('it is used again once it has recovered', async () => {
+    const { market, fetchQuote } = await createFailingGateway();
+    await fetchQuote();
+
+    market.restoreSources();
+    vi.advanceTimersByTime(2 * MINUTE_MS);
+
+    expect((await fetchQuote()).source).toBe('binance');
+  });
+});
+
+describe('quotes', () => {
+  test('the primary source is accepted at any price', async () => {
+    const { fetchQuote } = await createGateway();
+
+    expect(await fetchQuote({ lastAcceptedPrice: 1 })).toMatchObject({
+      source: 'binance',
+      price: 65_000,
+    });
+  });
+
+  test('a pair that its primary source has delisted uses no fallback', async () => {
+    const { market, fetchQuote } = await createGateway();
+    market.delistInstrument('BTC/USDT', 'binance');
+
+    await expect(fetchQuote()).rejects.toMatchObject({ kind: 'unknown_symbol', source: 'binance' });
+  });
+
+  test('a response sets the server clock', async () => {
+    const { market, clock, fetchQuote } = await createGateway();
+    market.clockOffsetMs = -HOUR_MS;
+
+    await fetchQuote();
+
+    expect(clock.getServerTime() - Date.now()).toBe(-3_600_000);
+  });
+});
+
+describe('crypto series', () => {
+  test('a refresh requests only the candles since the cached ones', async () => {
+    const { market, fetchSeries } = await createGateway();
+    const fetchCandles = vi.spyOn(market.exchanges.binance, 'fetchCandles');
+    const cachedSeries = await fetchSeries();
+    vi.advanceTimersByTime(2 * HOUR_MS);
+
+    const series = await fetchSeries(cachedSeries);
+
+    expect(fetchCandles.mock.calls.map(([, , { candleCount }]) => candleCount)).toEqual([300, 5]);
+    expect(series.closedCandles).toHaveLength(299);
+  });
+
+  test('a wrong estimate of the server time leaves no gap', async () => {
+    const { market, fetchSeries } = await createGateway();
+    const cachedSeries = await fetchSeries();
+    market.clockOffsetMs = DAY_MS;
+
+    const { closedCandles } = await fetchSeries(cachedSeries);
+
+    expect(closedCandles.filter(({ volume }) => volume === 0)).toEqual([]);
+  });
+
+  test('a device clock that is ahead does not close the forming candle', async () => {
+    const { market, fetchSeries } = await createGateway();
+    vi.setSystemTime(START_TIME + DAY_MS);
+    market.clockOffsetMs = -DAY_MS;
+
+    expect((await fetchSeries()).formingCandle?.openTime).toBe(Date.UTC(2027, 0, 9, 9));
+  });
+
+  test('a fallback series has no candle of the primary source', async () => {
+    const { market, fetchSeries, setCloses } = await createGateway();
+    const cachedSeries = await fetchSeries();
+    market.failSource('binance', 'server');
+    setCloses([64_000, 64_500]);
+
+    expect(getCloses(await fetchSeries(cachedSeries))).toEqual([64_000, 64_500]);
+  });
+
+  test('an empty response to a refresh is invalid', async () => {
+    const { fetchSeries, setCloses } = await createGateway();
+    const cachedSeries = await fetchSeries();
+    setCloses([]);
+
+    await expect(fetchSeries(cachedSeries)).rejects.toMatchObject({ kind: 'invalid_response' });
+  });
+
+  test('an empty response for a new listing is an empty series', async () => {
+    const { fetchSeries, setCloses } = await createGateway();
+    setCloses([]);
+
+    expect(await fetchSeries()).toMatchObject({ closedCandles: [], formingCandle: null });
+  });
+});
+
+describe('stocks', () => {
+  async function createStockGateway() {
+    const context = await createGateway('AAPL');
+    await context.stockKey.saveKey(VALID_STOCK_API_KEY);
+    return context;
+  }
+
+  test('a saved key yields a quote', async () => {
+    const { fetchQuote } = await createStockGateway();
+
+    expect(await fetchQuote()).toMatchObject({ source: 'stock_provider', price: 240 });
+  });
+
+  test('a refresh replaces the whole history, as after a split', async () => {
+    const { fetchSeries, setCloses } = await createStockGateway();
+    const cachedSeries = await fetchSeries();
+    setCloses([59, 60]);
+
+    expect(getCloses(await fetchSeries(cachedSeries))).toEqual([59, 60]);
+  });
+
+  test('a failure is not followed by a request to an exchange', async () => {
+    const { market, fetchQuote } = await createStockGateway();
+    market.failSource('stock_provider', 'rate_limit');
+
+    await expect(fetchQuote()).rejects.toMatchObject({ kind: 'rate_limit' });
+    expect(takeRequests(market)).toEqual(['stock_provider quote AAPL']);
+  });
+
+  test('a missing key is reported without a request', async () => {
+    const { market, fetchQuote } = await createGateway('AAPL');
+
+    await expect(fetchQuote()).rejects.toMatchObject({ kind: 'invalid_key' });
+    expect(market.requests).toEqual([]);
+  });
+
+  test('unreadable secure storage is not reported as an invalid key', async () => {
+    const services = createFakeServices();
+    services.secureStorage.isReadFailing = true;
+    const { fetchQuote } = await createGateway('AAPL', services);
+
+    await expect(fetchQuote()).rejects.toMatchObject({ kind: 'unreadable_key' });
+  });
+
+  test('a build without a stock source asks for no key', async () => {
+    const { fetchQuote } = await createGateway('AAPL', {
+      ...createFakeServices(),
+      stockSource: null,
+    });
+
+    await expect(fetchQuote()).rejects.toMatchObject({ kind: 'not_configured' });
+  });
+
+  test('testStockApiKey tests the given key, not the saved one', async () => {
+    const { gateway } = await createStockGateway();
+
+    await expect(settleRequest(gateway.testStockApiKey('wrong-key'))).rejects.toThrow(
+      'invalid_key',
+    );
+  });
+});
