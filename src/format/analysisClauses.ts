@@ -32,7 +32,7 @@ export function formatSentence(clause: string): string {
 }
 
 /** Returns "11 hours ago", or "11 hours earlier" in a replay. */
-export function describeAge(barsAgo: number, context: WordingContext): string {
+function describeAge(barsAgo: number, context: WordingContext): string {
   if (barsAgo === 0) return context.isReplay ? 'on that candle' : 'on the last closed candle';
   const duration = context.hasSessionGaps
     ? formatCount(barsAgo, 'bar')

@@ -88,8 +88,7 @@ function describeDivergence(analysis: AnalysisResult, context: ItemContext): Cla
 
 function describeScore({ score }: AnalysisResult, context: ItemContext): Clauses {
   const { is } = getTense(context);
-  if (score === BASE_SCORE)
-    return [`the score ${is} at its starting point: neither side ${is} ahead`];
+  if (score === BASE_SCORE) return [`the score ${is} ${score}: neither side ${is} ahead`];
   const side = score > BASE_SCORE ? 'bullish' : 'bearish';
   const lead = formatCount(Math.abs(score - BASE_SCORE), 'point');
   return [`the score ${is} ${score}: the ${side} side ${is} ahead by ${lead}`];

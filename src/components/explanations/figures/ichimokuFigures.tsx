@@ -46,7 +46,7 @@ function MidpointFigure({ name, period, lineColor, labelColor }: MidpointFigureP
       <Label at={[264, high - 3]} anchor="start" text="High" />
       <Label at={[264, middle]} anchor="start" color={labelColor} text={name} />
       <Label at={[264, low + 3]} anchor="start" text="Low" />
-      <Label at={[(left + right) / 2, low - 11]} text={`Last ${period} candles`} />
+      <Label at={[(left + right) / 2, high + 10]} text={`Last ${period} candles`} />
     </>
   );
 }
