@@ -102,7 +102,9 @@ function getMatchRank(entry: IndexEntry, queryKey: string, queryPairId: string):
   if (pair.pairId === queryPairId) return 0;
   if (baseKey === queryKey || nameKey === queryKey) return 1;
   if (pairKey === queryKey || namedPairKey === queryKey) return 2;
-  return pairKey.startsWith(queryKey) || namedPairKey.startsWith(queryKey) ? 3 : 4;
+  if (pairKey.startsWith(queryKey) || namedPairKey.startsWith(queryKey)) return 3;
+  if (baseKey.includes(queryKey) || nameKey.includes(queryKey)) return 4;
+  return pair.quote === queryKey ? 5 : null;
 }
 
 /** Returns the closest matches of an asset code, a coin name, or either with a quote currency. */

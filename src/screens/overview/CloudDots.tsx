@@ -10,25 +10,11 @@ import {
   TIMEFRAME_LABELS,
   TIMEFRAME_SPOKEN_LABELS,
 } from '../../format/labels';
-import { useStoreSelector } from '../../state/hooks/useStoreSelector';
-import { getAnalysis, getSeriesEntry } from '../../state/market/seriesEntry';
-import { useStores } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
 
 const LEGEND_POSITIONS: readonly CloudPosition[] = ['above', 'inside', 'below'];
 
 type CloudPositions = Partial<Record<Timeframe, CloudPosition>>;
-
-export function useCloudPositions(instrumentId: string): CloudPositions {
-  return useStoreSelector(useStores().series, (entries) =>
-    Object.fromEntries(
-      TIMEFRAMES.map((timeframe) => [
-        timeframe,
-        getAnalysis(getSeriesEntry(entries, instrumentId, timeframe).series)?.cloudPosition,
-      ]),
-    ),
-  );
-}
 
 /** Returns a phrase such as "1 hour above cloud" for each known position. */
 export function describeCloudPositions(positions: CloudPositions): string[] {

@@ -14,6 +14,7 @@ import type { Instrument } from '../../engine/instrument';
 import { PRICE_PROBLEM_LABELS } from '../../format/labels';
 import { formatPercent, getChangeTone, MISSING_VALUE } from '../../format/numbers';
 import type { StackNavigation } from '../../navigation/routes';
+import { useCloudPositions } from '../../state/hooks/useCloudPositions';
 import { usePrice, type PriceView } from '../../state/hooks/usePrice';
 import { useSeries } from '../../state/hooks/useSeries';
 import { useSetting } from '../../state/hooks/useUserData';
@@ -21,7 +22,7 @@ import { spacing } from '../../theme/layout';
 import { describePrice } from '../shared/describePrice';
 import { InstrumentSparkline } from '../shared/InstrumentSparkline';
 import { LastPrice } from '../shared/LastPrice';
-import { CloudDots, describeCloudPositions, useCloudPositions } from './CloudDots';
+import { CloudDots, describeCloudPositions } from './CloudDots';
 
 /** Shows the change of a live price, or else why the price is not live. */
 function ChangeText({ priceView: { status, changePct } }: { priceView: PriceView }): ReactNode {
