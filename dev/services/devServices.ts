@@ -1,6 +1,11 @@
+import { Platform } from 'react-native';
+
 import type { WidgetSnapshot } from '../../src/engine/widgetSnapshot';
+import { createExchangeSources } from '../../src/market/exchanges/createExchangeSources';
+import { createHttpClient } from '../../src/market/http/httpClient';
 import { appLifecycle } from '../../src/platform/appLifecycle';
 import { getDeviceLocale } from '../../src/platform/deviceLocale';
+import { fileAccess } from '../../src/platform/fileAccess';
 import { logError } from '../../src/platform/logError';
 import type { Services } from '../../src/services';
 import { createStore } from '../../src/state/store';
@@ -25,7 +30,7 @@ const sampleExchanges: Services['marketSources'] = {
 };
 
 export const devServices = {
-  marketSources: sampleExchanges,
+  marketSources: IS_LIVE_MARKET ? createExchangeSources(createHttpClient()) : sampleExchanges,
   stockSource: sampleStockSource,
   storage: createDevStorage(`${storagePrefix}.storage:`),
   secureStorage: createDevStorage(`${storagePrefix}.secure:`),
@@ -36,7 +41,7 @@ export const devServices = {
     showsAmountsByDefault: true,
     publishSnapshot: (snapshot) => Promise.resolve(publishedSnapshot.setState(snapshot)),
   },
-  fileAccess: browserFileAccess,
+  fileAccess: Platform.OS === 'web' ? browserFileAccess : fileAccess,
   appLifecycle,
   locale: getDeviceLocale(),
   logError,
