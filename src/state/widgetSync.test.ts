@@ -1,36 +1,33 @@
-import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { buildPortfolioData } from '../../test/fixtures/portfolio';
-import { START_TIME } from '../../test/fixtures/time';
+import { installFakeClock, loadStores } from '../../test/support/marketStores';
 import { deletePosition } from './actions/positionActions';
 import { updateSettings } from './actions/settingsActions';
-import { createStores } from './createStores';
 
 const PUBLISH_DELAY_MS = 500;
 const USER_DATA = buildPortfolioData([{ instrumentId: 'BTC/USDT' }, { instrumentId: 'ETH/USDT' }]);
 
-async function loadStores(services = createFakeServices(USER_DATA)) {
-  const stores = createStores(services);
-  await stores.loadStoredState();
+async function createContext(services = createFakeServices(USER_DATA)) {
+  const stores = await loadStores(services);
   return { services, stores, snapshots: services.widgetSnapshots };
 }
 
 /** Starts the sync and discards its initial snapshot. */
 async function startSync() {
-  const context = await loadStores();
+  const context = await createContext();
   const stopSync = context.stores.widgetSync.startSync();
   await vi.advanceTimersByTimeAsync(PUBLISH_DELAY_MS);
   context.snapshots.length = 0;
   return { ...context, stopSync };
 }
 
-beforeEach(() => void vi.useFakeTimers({ now: START_TIME }));
-afterEach(() => void vi.useRealTimers());
+installFakeClock();
 
 describe('publishSnapshot', () => {
   test('an unchanged snapshot is published once', async () => {
-    const { stores, snapshots } = await loadStores();
+    const { stores, snapshots } = await createContext();
 
     await Promise.all([stores.widgetSync.publishSnapshot(), stores.widgetSync.publishSnapshot()]);
 
@@ -40,7 +37,7 @@ describe('publishSnapshot', () => {
   test('amounts follow the default of the platform', async () => {
     const services = createFakeServices(USER_DATA);
     services.widgetPublisher.showsAmountsByDefault = false;
-    const { stores, snapshots } = await loadStores(services);
+    const { stores, snapshots } = await createContext(services);
 
     await stores.widgetSync.publishSnapshot();
 
@@ -50,7 +47,7 @@ describe('publishSnapshot', () => {
   test('unreadable user data does not empty the widgets', async () => {
     const services = createFakeServices(USER_DATA);
     services.storage.isReadFailing = true;
-    const { stores, snapshots } = await loadStores(services);
+    const { stores, snapshots } = await createContext(services);
 
     await stores.widgetSync.publishSnapshot();
 
@@ -58,7 +55,7 @@ describe('publishSnapshot', () => {
   });
 
   test('a failure is logged instead of rejecting', async () => {
-    const { services, stores } = await loadStores();
+    const { services, stores } = await createContext();
     const error = new Error('Widget update failed');
     vi.spyOn(services.widgetPublisher, 'publishSnapshot').mockRejectedValueOnce(error);
 
@@ -68,7 +65,7 @@ describe('publishSnapshot', () => {
   });
 
   test('after a failure, even the last successful snapshot is published again', async () => {
-    const { services, stores, snapshots } = await loadStores();
+    const { services, stores, snapshots } = await createContext();
     await stores.widgetSync.publishSnapshot();
     vi.spyOn(services.widgetPublisher, 'publishSnapshot').mockRejectedValueOnce(new Error());
     await updateSettings(stores, { widgetFilter: 'stocks' });
@@ -83,7 +80,7 @@ describe('publishSnapshot', () => {
 
 describe('startSync', () => {
   test('the stored positions are published at the start', async () => {
-    const { stores, snapshots } = await loadStores();
+    const { stores, snapshots } = await createContext();
 
     stores.widgetSync.startSync();
     await vi.advanceTimersByTimeAsync(PUBLISH_DELAY_MS);

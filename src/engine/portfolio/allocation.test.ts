@@ -43,3 +43,10 @@ test('of eight holdings, the two smallest form the remainder', () => {
     { instrument: null, fraction: 0.125 },
   ]);
 });
+
+test.each([0, Infinity])(
+  'a total value of %d gives no slice instead of a NaN fraction',
+  (value) => {
+    expect(calculateAllocation(buildHoldings([value]))).toEqual([]);
+  },
+);

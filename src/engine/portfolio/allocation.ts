@@ -18,6 +18,9 @@ export interface AllocationSlice {
  */
 export function calculateAllocation(holdings: readonly Holding[]): AllocationSlice[] {
   const totalValue = sum(holdings, ({ valuation }) => valuation?.value);
+  // Quantities from an edited backup can overflow or underflow the total.
+  if (totalValue === 0 || totalValue === Infinity) return [];
+
   const slices = holdings.flatMap(({ instrument, valuation }) =>
     valuation ? [{ instrument, fraction: valuation.value / totalValue }] : [],
   );

@@ -18,6 +18,7 @@ import {
 } from '../../format/valuation';
 import { TONES } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { WrappingRow } from '../instrumentDetail/analysis/WrappingRow';
 
 interface PositionFiguresProps extends PositionEntry {
   valuation: Valuation | null;
@@ -25,22 +26,36 @@ interface PositionFiguresProps extends PositionEntry {
   options: AmountOptions;
 }
 
-/** The two lines of a position's row. A figure that does not fit wraps instead of being cut. */
-export function PositionFigures({
-  position,
-  instrument,
-  valuation,
-  status,
-  options,
-}: PositionFiguresProps): ReactNode {
+/** An icon marks a cached price, so that going offline adds no line to the row. */
+function PositionValue({ valuation, status, options }: PositionFiguresProps): ReactNode {
+  if (status === 'loading') return <Skeleton width={104} height={16} />;
+  return (
+    <View style={styles.group}>
+      {status === 'cached' && <Icon glyph={History} size={14} color="warning" />}
+      <Text
+        variant="numberHeading"
+        color={status === 'live' ? 'text' : 'textMuted'}
+        style={styles.value}
+      >
+        {formatValue(valuation?.value ?? null, options)}
+        <Text variant="caption" color="textMuted">
+          {` ${options.currency}`}
+        </Text>
+      </Text>
+    </View>
+  );
+}
+
+/** The text of a position's row. A figure that does not fit wraps instead of being cut. */
+export function PositionFigures(props: PositionFiguresProps): ReactNode {
+  const { position, instrument, valuation, status, options } = props;
   const pnl = formatPnl(valuation, options);
-  // An icon marks a cached price, so that going offline changes no row's height.
   const hasStatusPill = status !== 'live' && status !== 'cached';
 
   return (
     <View style={styles.lines}>
-      <View style={styles.line}>
-        <View style={styles.name}>
+      <WrappingRow>
+        <View style={styles.group}>
           <Text variant="heading">{instrument.base}</Text>
           {position.broker !== '' && (
             <View style={styles.broker}>
@@ -48,53 +63,26 @@ export function PositionFigures({
             </View>
           )}
         </View>
-        <View style={styles.trailing}>
-          {status === 'cached' && <Icon glyph={History} size={14} color="warning" />}
-          {status === 'loading' ? (
-            <Skeleton width={104} height={16} />
-          ) : (
-            <Text
-              variant="numberHeading"
-              color={status === 'live' ? 'text' : 'textMuted'}
-              align="right"
-            >
-              {formatValue(valuation?.value ?? null, options)}
-              <Text variant="caption" color="textMuted">
-                {` ${position.currency}`}
-              </Text>
-            </Text>
-          )}
-        </View>
-      </View>
-      <View style={styles.line}>
+        <PositionValue {...props} />
+      </WrappingRow>
+      <WrappingRow>
         <Text variant="caption" color="textMuted">
           {formatQuantityAtPrice(position, options)}
         </Text>
-        <View style={styles.trailing}>
-          {hasStatusPill && <PriceStatusPill status={status} changePct={null} />}
-          {valuation && (
-            <Text variant="numberCaption" color={TONES[pnl.tone].foreground} align="right">
-              {pnl.text}
-            </Text>
-          )}
-        </View>
-      </View>
+        {valuation && (
+          <Text variant="numberCaption" color={TONES[pnl.tone].foreground}>
+            {pnl.text}
+          </Text>
+        )}
+        {hasStatusPill && <PriceStatusPill status={status} changePct={null} />}
+      </WrappingRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   lines: { gap: 2, paddingVertical: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  name: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  broker: { maxWidth: 120, flexShrink: 1 },
-  trailing: {
-    maxWidth: '100%',
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.xs,
-  },
+  group: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  value: { flexShrink: 1 },
+  broker: { maxWidth: 120, flexShrink: 1, marginLeft: 2 },
 });

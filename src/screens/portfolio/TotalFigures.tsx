@@ -72,7 +72,7 @@ export function TotalFigures({ total, isCompact = false }: TotalFiguresProps): R
       </View>
       <View style={isCompact ? styles.compactChanges : styles.changes}>
         {periods.map(({ label, change }) => (
-          <View key={label} style={[styles.period, isCompact && styles.compactPeriod]}>
+          <View key={label} style={styles.period}>
             <ChangeFigure total={total} isCompact={isCompact} change={change} />
             <Text variant="caption" color="textMuted">
               {label}
@@ -90,11 +90,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.md,
   },
   value: { maxWidth: '100%' },
   changes: { gap: spacing.xs },
-  compactChanges: { maxWidth: '100%', flexGrow: 1 },
+  compactChanges: { maxWidth: '100%' },
   period: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  compactPeriod: { justifyContent: 'flex-end' },
 });

@@ -8,6 +8,9 @@ import { TextButton } from '../../components/TextButton';
 import { formatDecimalInput } from '../../format/numbers';
 import type { FormPrice } from './useFormPrice';
 
+/** A longer quantity needs the whole width of its field. */
+const MAX_QUANTITY_LENGTH_WITH_UNIT = 8;
+
 interface InputFieldProps {
   label: string;
   value: string;
@@ -16,12 +19,12 @@ interface InputFieldProps {
 }
 
 export function QuantityField({ unit, ...props }: InputFieldProps & { unit?: string }): ReactNode {
-  const unitText = (
+  const unitText = props.value.length <= MAX_QUANTITY_LENGTH_WITH_UNIT && (
     <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.unit}>
       {unit}
     </Text>
   );
-  return <TextField {...props} inputMode="decimal" placeholder="0" trailing={unitText} />;
+  return <TextField {...props} inputMode="decimal" trailing={unitText} />;
 }
 
 /** Offers the market price. A price that is not live is offered as the last one, not the current. */
@@ -36,7 +39,7 @@ export function PriceField({
       onPress={() => props.onChangeText(formatDecimalInput(price, locale))}
     />
   );
-  return <TextField {...props} inputMode="decimal" placeholder="0" trailing={fillButton} />;
+  return <TextField {...props} inputMode="decimal" trailing={fillButton} />;
 }
 
 interface OptionalTextFieldProps
