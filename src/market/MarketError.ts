@@ -41,6 +41,10 @@ export class MarketError extends Error {
   }
 }
 
+export function isUnknownSymbolError(error: unknown): boolean {
+  return error instanceof MarketError && error.kind === 'unknown_symbol';
+}
+
 /** Classifies any other exception from a source as `invalid_response`, keeping it as the cause. */
 export function toMarketError(error: unknown, source: SourceId): MarketError {
   if (error instanceof MarketError) return error;

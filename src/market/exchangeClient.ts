@@ -7,6 +7,7 @@ import {
   type CandleSeries,
 } from '../engine/series';
 import type { ErrorLogger } from '../services';
+import { trackDelistings } from './delistings';
 import { MarketError } from './MarketError';
 import { createRequestQueue, PRIORITY } from './requestQueue';
 import type { ServerClock } from './serverClock';
@@ -109,9 +110,7 @@ export function createExchangeClient({
   }
 
   return {
-    fetchQuote,
-    fetchSeries,
+    ...trackDelistings({ fetchQuote, fetchSeries, endCooldown: queue.endCooldown }),
     getSymbols: catalog.getSymbols,
-    endCooldown: queue.endCooldown,
   };
 }

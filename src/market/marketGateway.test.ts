@@ -134,6 +134,37 @@ describe('quotes', () => {
   });
 });
 
+describe('a pair that loses its ticker while the cached symbol list has it', () => {
+  async function createGatewayAfterDelisting() {
+    const context = await createGateway();
+    await context.fetchQuote();
+    context.market.delistInstrument('BTC/USDT', 'binance');
+    await expect(context.fetchQuote()).rejects.toThrow('binance unknown_symbol');
+    return context;
+  }
+
+  test.each(['fetchQuote', 'fetchSeries'] as const)(
+    'uses no fallback in %s during an outage',
+    async (method) => {
+      const context = await createGatewayAfterDelisting();
+
+      context.market.failSource('binance', 'timeout');
+
+      await expect(context[method]()).rejects.toThrow('binance unknown_symbol');
+    },
+  );
+
+  test('uses fallback again after trading has resumed', async () => {
+    const { market, fetchQuote } = await createGatewayAfterDelisting();
+    market.setPrice('BTC/USDT', 65_000);
+    await fetchQuote();
+
+    market.failSource('binance', 'timeout');
+
+    expect((await fetchQuote()).source).toBe('okx');
+  });
+});
+
 describe('crypto series', () => {
   test('a refresh requests only the candles since the cached ones', async () => {
     const { market, fetchSeries } = await createGateway();

@@ -61,14 +61,17 @@ test('a list over a day old is served while its replacement loads', async () => 
   expect([firstPairIds, await catalog.getPairIds()]).toEqual([['OLD/USD'], ['NEW/USD']]);
 });
 
-test('a pair that an outdated list lacks is looked up in the new list', async () => {
-  const catalog = await createCatalog({ cacheAgeHours: 25 });
+test.each([
+  ['is not trading according to a list under an hour old', 0.9, null],
+  ['is looked up in a new list after an hour', 1, FETCHED_SYMBOL],
+])('a missing pair %s', async (_name, cacheAgeHours, expectedSymbol) => {
+  const catalog = await createCatalog({ cacheAgeHours });
 
-  expect(await catalog.findSymbol({ base: 'NEW', quote: 'USD' })).toEqual(FETCHED_SYMBOL);
+  expect(await catalog.findSymbol({ base: 'NEW', quote: 'USD' })).toEqual(expectedSymbol);
 });
 
 test('USDT does not match a USD pair', async () => {
-  const catalog = await createCatalog({ cacheAgeHours: 1 });
+  const catalog = await createCatalog({ cacheAgeHours: 0 });
 
   expect(await catalog.findSymbol({ base: 'OLD', quote: 'USDT' })).toBeNull();
 });

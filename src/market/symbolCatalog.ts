@@ -1,10 +1,13 @@
 import { getPairId, type MarketSymbol, type Pair, type SymbolList } from '../engine/instrument';
-import { DAY_MS, MINUTE_MS } from '../engine/timeframe';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../engine/timeframe';
 import type { ErrorLogger } from '../services';
 import { isRecent } from './isRecent';
 
 /** A symbol list can exceed 2 MB, so an existing one is requested again at most this often. */
 const MIN_RELOAD_INTERVAL_MS = 10 * MINUTE_MS;
+
+/** A list also omits a pair during a short trading halt, so absence is trusted only this long. */
+const MAX_ABSENCE_AGE_MS = HOUR_MS;
 
 /** Neither method rejects. */
 export interface SymbolListCache {
@@ -42,8 +45,6 @@ export function createSymbolCatalog({
   let cacheRead: Promise<unknown> | null = null;
   let pendingFetch: Promise<SymbolIndex> | null = null;
 
-  const isOutdated = (): boolean => !isRecent(fetchedAt, DAY_MS);
-
   function setList(list: SymbolList): SymbolIndex {
     currentIndex = new Map(list.symbols.map((symbol) => [getPairId(symbol), symbol]));
     fetchedAt = list.fetchedAt;
@@ -79,14 +80,15 @@ export function createSymbolCatalog({
     cacheRead ??= cache.read().then((list) => list && setList(list));
     await cacheRead;
     if (!currentIndex) return fetchList();
-    if (isOutdated() && !pendingFetch) void reloadSymbols();
+    if (!isRecent(fetchedAt, DAY_MS) && !pendingFetch) void reloadSymbols();
     return currentIndex;
   }
 
   async function findSymbol(pair: Pair): Promise<MarketSymbol | null> {
     const pairId = getPairId(pair);
     const symbols = await getSymbols();
-    const verifiedSymbols = !symbols.has(pairId) && isOutdated() ? await reloadSymbols() : symbols;
+    const isConclusive = symbols.has(pairId) || isRecent(fetchedAt, MAX_ABSENCE_AGE_MS);
+    const verifiedSymbols = isConclusive ? symbols : await reloadSymbols();
     return verifiedSymbols.get(pairId) ?? null;
   }
 

@@ -1,5 +1,5 @@
 import { getPairId, type MarketSymbol } from '../engine/instrument';
-import { MarketError } from './MarketError';
+import { isUnknownSymbolError } from './MarketError';
 import type { TickerResponse } from './sources';
 import type { SymbolIndex } from './symbolCatalog';
 
@@ -19,10 +19,6 @@ interface Batch {
   response: Promise<TickerResponse>;
   /** The batches that replace this one after the exchange has rejected it. */
   replacements?: Promise<Batch[]>;
-}
-
-function isUnknownSymbolError(error: unknown): boolean {
-  return error instanceof MarketError && error.kind === 'unknown_symbol';
 }
 
 /** Drops the delisted symbols or, when `symbolIndex` still has them all, bisects `symbols`. */

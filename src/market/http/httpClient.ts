@@ -5,6 +5,12 @@ import { DAY_MS, SECOND_MS } from '../../engine/timeframe';
 import { MarketError } from '../MarketError';
 import { REQUEST_TIMEOUT_MS } from '../sources';
 
+/**
+ * Ends a request while Android pauses JavaScript timers. Android reports it as a network error, so
+ * it is longer than the request queue's timeout, which otherwise comes first and names the cause.
+ */
+const NATIVE_TIMEOUT_MS = REQUEST_TIMEOUT_MS + 500;
+
 /** The longest ban that any exchange documents. */
 const MAX_RETRY_AFTER_MS = 3 * DAY_MS;
 
@@ -67,8 +73,7 @@ function toTransportError(error: unknown, { source, signal }: HttpRequest): Mark
 export function createHttpClient(headers: Record<string, string> = {}): HttpClient {
   const axiosInstance = create({
     headers,
-    // The request queue's timer does not fire while Android pauses JavaScript timers; this does.
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: NATIVE_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     // React Native sends cookies by default.
     withCredentials: false,
