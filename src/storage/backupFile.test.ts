@@ -72,7 +72,7 @@ describe('an accepted file', () => {
 describe('a refused file', () => {
   test.each([
     ['an empty file', ' \n', 'This file is empty.'],
-    ['a truncated backup', BACKUP_V1_TEXT.slice(0, 500), 'This backup is incomplete or damaged.'],
+    ['a truncated backup', BACKUP_V1_TEXT.slice(0, 500), 'This backup is incomplete or damaged'],
     ['a spreadsheet', 'symbol,quantity\nBTC,0.5', 'This file isn’t a Tenki backup.'],
     ['another app’s JSON', '{"version":7,"coins":[]}', 'This file isn’t a Tenki backup.'],
     ['JSON that is no object', 'null', 'This file isn’t a Tenki backup.'],

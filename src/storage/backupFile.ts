@@ -47,7 +47,7 @@ export function serializeBackup(data: UserData, exportedAt: number): string {
 function describeInvalidJson(text: string): string {
   if (text.trim() === '') return 'This file is empty.';
   if (!text.includes(DOCUMENT_FORMAT)) return FOREIGN_FILE_MESSAGE;
-  return 'This backup is incomplete or damaged. Copy the file again, or export a new one.';
+  return 'This backup is incomplete or damaged: it isn’t valid JSON. Copy the file again, or export a new one.';
 }
 
 function parseJson(text: string): unknown {

@@ -60,9 +60,9 @@ const PRIVACY_SECTION: AboutSection = {
 const CREDITS_SECTION: AboutSection = {
   title: 'Credits',
   rows: [
-    { icon: Type, title: 'IBM Plex', text: 'Typefaces by IBM Corp. SIL Open Font License 1.1.' },
-    { icon: Shapes, title: 'Lucide', text: 'Icons by the Lucide contributors. ISC License.' },
-    { icon: Coins, title: 'web3icons', text: 'Coin and exchange logos by 0xa3k5. MIT License.' },
+    { icon: Type, title: 'IBM Plex typefaces', text: 'IBM Corp. · SIL Open Font License 1.1' },
+    { icon: Shapes, title: 'Lucide icons', text: 'Lucide contributors · ISC License' },
+    { icon: Coins, title: 'web3icons logos', text: '0xa3k5 · MIT License' },
   ],
   footnote: 'Names and logos belong to their owners, who do not endorse Tenki.',
 };

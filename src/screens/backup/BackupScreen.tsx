@@ -3,13 +3,15 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../components/Banner';
+import { ListRow } from '../../components/list/ListRow';
+import { ListSection } from '../../components/list/ListSection';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Text } from '../../components/Text';
 import type { StackScreenProps } from '../../navigation/routes';
 import { exportBackup } from '../../state/actions/backupActions';
 import { useStores } from '../../state/StoresProvider';
+import { IconTile } from '../shared/IconTile';
 import { useRestoreFlow } from '../shared/useRestoreFlow';
 import { ActionCard } from './ActionCard';
 import { RecordCounts } from './RecordCounts';
@@ -21,12 +23,14 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactN
     <ScrollScreen
       header={<ScreenHeader title="Back up and restore" onBack={() => navigation.goBack()} />}
     >
-      <Banner
-        icon={CloudOff}
-        tone="accent"
-        title="Tenki isn’t in your device’s cloud backup"
-        message="With no account, a backup file is the only way to move your data to a new device."
-      />
+      <ListSection>
+        <ListRow
+          accessible
+          leading={<IconTile icon={CloudOff} tone="warning" />}
+          title="Not in your device’s cloud backup"
+          subtitle="Tenki has no account, so a file is the only way to move your data to a new device."
+        />
+      </ListSection>
       <ActionCard
         title="Back up"
         description="Save your data and settings as one file."

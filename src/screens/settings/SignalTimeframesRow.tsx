@@ -14,12 +14,19 @@ import { useStores } from '../../state/StoresProvider';
 import { IconTile } from '../shared/IconTile';
 import { useActionRunner } from '../shared/useActionRunner';
 
+/** Estimated from about one signal in six candles. */
 const SIGNAL_FREQUENCIES: Record<Timeframe, string> = {
   '5m': 'Dozens a day for each favourite',
   '1h': 'A few a day',
   '4h': 'About one a day',
   '1d': 'About one a week',
 };
+
+function formatSelection(timeframes: readonly Timeframe[]): string {
+  if (timeframes.length === 0) return 'Off';
+  if (timeframes.length === TIMEFRAMES.length) return 'All';
+  return timeframes.map((timeframe) => TIMEFRAME_LABELS[timeframe]).join(', ');
+}
 
 function SignalTimeframeOptions(): ReactNode {
   const stores = useStores();
@@ -50,12 +57,12 @@ function SignalTimeframeOptions(): ReactNode {
 
 export function SignalTimeframesRow(): ReactNode {
   const { openSheet } = useSheet();
-  const labels = useSetting('signalTimeframes').map((timeframe) => TIMEFRAME_LABELS[timeframe]);
+  const signalTimeframes = useSetting('signalTimeframes');
   return (
     <LinkRow
       leading={<IconTile icon={Activity} />}
       title="Signal timeframes"
-      value={labels.length > 0 ? labels.join(', ') : 'Off'}
+      value={formatSelection(signalTimeframes)}
       onPress={() => openSheet({ title: 'Signal timeframes', content: <SignalTimeframeOptions /> })}
     />
   );

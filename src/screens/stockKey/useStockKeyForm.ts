@@ -30,8 +30,14 @@ interface StockKeyForm {
 }
 
 function describeSave(testResult: StockKeyTestResult): string {
-  if (testResult.status !== 'unverified') return 'Key saved';
-  return `Key saved, but not tested. ${describeMarketError(testResult.error)}.`;
+  switch (testResult.status) {
+    case 'accepted':
+      return 'Key saved';
+    case 'rejected':
+      return 'The key was rejected, so it wasn’t saved.';
+    case 'unverified':
+      return `Key saved, but not tested. ${describeMarketError(testResult.error)}.`;
+  }
 }
 
 export function useStockKeyForm(): StockKeyForm {
@@ -44,7 +50,8 @@ export function useStockKeyForm(): StockKeyForm {
   const [testResult, setTestResult] = useState<StockKeyTestResult | null>(null);
   const [lastAction, setLastAction] = useState<StockKeyAction | null>(null);
   const hasInput = text.trim() !== '';
-  const closeForm = useDiscardGuard(hasInput);
+  const runningAction = submission.isSubmitting ? lastAction : null;
+  const closeForm = useDiscardGuard(hasInput && runningAction !== 'save');
 
   function clearMessages(): void {
     setFieldError(null);
@@ -73,10 +80,12 @@ export function useStockKeyForm(): StockKeyForm {
     const apiKey = validateInput();
     if (apiKey === null) return;
     const result = await saveStockKey(stores, apiKey);
-    if (result.status === 'rejected') return showTestResult(result);
-    showToast({ message: describeSave(result) });
-    // The user can leave while the service is answering.
-    if (navigation.isFocused()) closeForm();
+    // The user can leave while the service is answering; the toast then reports the outcome.
+    const isFormOpen = navigation.isFocused();
+    const isRejected = result.status === 'rejected';
+    if (isFormOpen && isRejected) return showTestResult(result);
+    showToast({ message: describeSave(result), isError: isRejected });
+    if (isFormOpen) closeForm();
   }
 
   function submitAction(name: StockKeyAction, action: () => Promise<void>): void {
@@ -92,7 +101,7 @@ export function useStockKeyForm(): StockKeyForm {
     fieldError,
     formError: submission.errorMessage,
     testResult,
-    runningAction: submission.isSubmitting ? lastAction : null,
+    runningAction,
     changeText: (nextText) => {
       setText(nextText);
       clearMessages();
