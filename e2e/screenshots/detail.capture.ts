@@ -1,22 +1,7 @@
-import type { Page } from '@playwright/test';
-
-import { getButton, tapButton, tapDevControls } from '../support/app';
+import { tapButton, tapDevControls } from '../support/app';
 import { captureStates } from '../support/captureStates';
+import { openDetail } from '../support/openDetail';
 import { getPointIn, holdAndDrag, pinchAround, swipeBetween } from '../support/touch';
-
-const LIST_POINT = { x: 180, y: 400 };
-const LIST_SCROLL_DISTANCE = 400;
-
-async function openDetail(page: Page, symbol: string) {
-  const card = getButton(page, new RegExp(`^${symbol},`));
-  await getButton(page, 'Markets tab').waitFor();
-  await page.mouse.move(LIST_POINT.x, LIST_POINT.y);
-  while (!(await card.isVisible())) {
-    await page.mouse.wheel(0, LIST_SCROLL_DISTANCE);
-    await page.waitForTimeout(100);
-  }
-  await card.tap();
-}
 
 captureStates('Detail chart', async (page, captureState) => {
   const chart = page.getByTestId('chart-1h');
@@ -30,7 +15,11 @@ captureStates('Detail chart', async (page, captureState) => {
   await tapButton(page, /^Set an alert at/);
   await chart.tap({ position: { x: 20, y: 20 } });
   await captureState('detail-alert-set');
+});
 
+captureStates('Detail handling', async (page, captureState) => {
+  const chart = page.getByTestId('chart-1h');
+  await openDetail(page, 'BTC/USDT');
   await swipeBetween(page, await getPointIn(chart, 0.1, 0.4), await getPointIn(chart, 0.7, 0.4));
   await page.getByRole('switch', { name: 'Show Lagging' }).tap();
   await captureState('detail-panned');

@@ -3,14 +3,15 @@ import { clampValue } from '../../../engine/numbers';
 import type { TrendDirection } from '../../../engine/userData';
 import type { ChartFrame } from './chartFrame';
 import { toPathUnits } from './pathCommands';
-import { getBarX, getValueY } from './scales';
+import { createXProjection, createYProjection } from './projection';
 import { getVisibleRange } from './viewport';
 
 const BODY_WIDTH_RATIO = 0.7;
-const MIN_BODY_WIDTH = 0.8;
+const MIN_BODY_WIDTH = 1.2;
 const MAX_BODY_WIDTH = 24;
+const WICK_WIDTH_RATIO = 0.6;
 const MAX_WICK_WIDTH = 1;
-const MIN_BODY_HEIGHT = 1;
+const MIN_BODY_HEIGHT_UNITS = toPathUnits(1);
 
 /** Vertical segments. A body or a volume bar is a segment stroked at `bodyWidth`. */
 interface CandleSegments {
@@ -42,25 +43,28 @@ export function buildCandlePaths({
   );
   const paths: CandlePaths = {
     bodyWidth,
-    wickWidth: Math.min(MAX_WICK_WIDTH, bodyWidth / 2),
+    wickWidth: Math.min(MAX_WICK_WIDTH, bodyWidth * WICK_WIDTH_RATIO),
     bull: { wicks: '', bodies: '', volumes: '' },
     bear: { wicks: '', bodies: '', volumes: '' },
   };
-  const volumeBaseline = toPathUnits(volumeScale.bottom);
+  const { origin: xOrigin, step: xStep } = createXProjection(indexScale);
+  const { origin: priceOrigin, step: priceStep } = createYProjection(priceScale);
+  const { origin: volumeOrigin, step: volumeStep } = createYProjection(volumeScale);
+  const volumeBaseline = volumeOrigin | 0;
   const { start, end } = getVisibleRange(indexScale, data.candles.length);
 
   for (let index = start; index < end; index++) {
     const candle = data.candles[index]!;
-    const openY = getValueY(priceScale, candle.open);
-    const closeY = getValueY(priceScale, candle.close);
-    const isFlat = Math.abs(closeY - openY) < MIN_BODY_HEIGHT;
-    const bodyStart = toPathUnits(isFlat ? closeY - MIN_BODY_HEIGHT / 2 : openY);
-    const bodyEnd = toPathUnits(isFlat ? closeY + MIN_BODY_HEIGHT / 2 : closeY);
-    const wickTop = toPathUnits(getValueY(priceScale, candle.high));
-    const wickBottom = toPathUnits(getValueY(priceScale, candle.low));
-    const volumeTop = toPathUnits(getValueY(volumeScale, candle.volume));
+    const openY = (priceOrigin + candle.open * priceStep) | 0;
+    const closeY = (priceOrigin + candle.close * priceStep) | 0;
+    const wickTop = (priceOrigin + candle.high * priceStep) | 0;
+    const wickBottom = (priceOrigin + candle.low * priceStep) | 0;
+    const volumeTop = (volumeOrigin + candle.volume * volumeStep) | 0;
+    const isFlat = Math.abs(closeY - openY) < MIN_BODY_HEIGHT_UNITS;
+    const bodyStart = isFlat ? closeY - MIN_BODY_HEIGHT_UNITS / 2 : openY;
+    const bodyEnd = isFlat ? closeY + MIN_BODY_HEIGHT_UNITS / 2 : closeY;
 
-    const moveToBar = `M${toPathUnits(getBarX(indexScale, index))} `;
+    const moveToBar = `M${(xOrigin + index * xStep) | 0} `;
     const segments = paths[getCandleDirection(candle)];
     segments.wicks += `${moveToBar}${wickTop}V${wickBottom}`;
     segments.bodies += `${moveToBar}${bodyStart}V${bodyEnd}`;

@@ -11,7 +11,7 @@ export const TAG_HEIGHT = 18;
 export const TAG_PADDING = 5;
 export const TAG_RADIUS = 5;
 /** The space between a price tag and each side of the axis. */
-export const TAG_MARGIN = 3;
+export const TAG_MARGIN = 4;
 export const LABEL_HEIGHT = typography.numberMicro.lineHeight;
 export const TIME_AXIS_HEIGHT = 24;
 

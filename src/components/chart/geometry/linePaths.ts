@@ -1,9 +1,8 @@
-import { getCloudColor } from '../../../engine/analysis/cloud';
 import type { IndicatorSeries } from '../../../engine/indicators/indicatorSeries';
-import { clampValue } from '../../../engine/numbers';
 import type { TrendDirection } from '../../../engine/userData';
 import type { ChartFrame } from './chartFrame';
 import { buildPolygon, buildPolyline, formatPoint } from './pathCommands';
+import { createXProjection, createYProjection } from './projection';
 import { getBarX, getValueY, type IndexScale, type ValueScale } from './scales';
 import { getVisibleRange, type IndexRange } from './viewport';
 
@@ -20,11 +19,13 @@ function formatPoints(
   indexScale: IndexScale,
   valueScale: ValueScale,
 ): string[] {
-  return series
-    .slice(start, end)
-    .map((value, offset) =>
-      formatPoint(getBarX(indexScale, start + offset), getValueY(valueScale, value!)),
-    );
+  const { origin: xOrigin, step: xStep } = createXProjection(indexScale);
+  const { origin: yOrigin, step: yStep } = createYProjection(valueScale);
+  const points: string[] = [];
+  for (let index = start; index < end; index++) {
+    points.push(`${(xOrigin + index * xStep) | 0} ${(yOrigin + series[index]! * yStep) | 0}`);
+  }
+  return points;
 }
 
 export function buildLinePath(
@@ -42,7 +43,7 @@ function formatTwistPoint({ data, indexScale, priceScale }: ChartFrame, index: n
   const previousSpanA = data.spanA[index - 1]!;
   const previousGap = previousSpanA - data.spanB[index - 1]!;
   const gap = data.spanA[index]! - data.spanB[index]!;
-  const ratio = clampValue(previousGap / (previousGap - gap), 0, 1);
+  const ratio = previousGap / (previousGap - gap);
   const price = previousSpanA + ratio * (data.spanA[index]! - previousSpanA);
   return formatPoint(getBarX(indexScale, index - 1 + ratio), getValueY(priceScale, price));
 }
@@ -60,7 +61,7 @@ export function buildCloudPaths(frame: ChartFrame): CloudPaths {
   const pointsA = formatPoints(data.spanA, range, indexScale, priceScale);
   const pointsB = formatPoints(data.spanB, range, indexScale, priceScale);
   const colors = pointsA.map((_, offset) =>
-    getCloudColor(data.spanA[range.start + offset]!, data.spanB[range.start + offset]!),
+    data.spanA[range.start + offset]! >= data.spanB[range.start + offset]! ? 'bull' : 'bear',
   );
   const getTwistPoints = (offset: number): string[] =>
     offset > 0 && offset < colors.length ? [formatTwistPoint(frame, range.start + offset)] : [];
@@ -69,12 +70,12 @@ export function buildCloudPaths(frame: ChartFrame): CloudPaths {
   let runStart = 0;
   for (let runEnd = 1; runEnd <= colors.length; runEnd++) {
     if (colors[runEnd] === colors[runStart]) continue;
-    fills[colors[runStart]!] += buildPolygon([
-      ...getTwistPoints(runStart),
-      ...pointsA.slice(runStart, runEnd),
-      ...getTwistPoints(runEnd),
-      ...pointsB.slice(runStart, runEnd).reverse(),
-    ]);
+    const outline = getTwistPoints(runStart).concat(
+      pointsA.slice(runStart, runEnd),
+      getTwistPoints(runEnd),
+      pointsB.slice(runStart, runEnd).reverse(),
+    );
+    fills[colors[runStart]!] += buildPolygon(outline);
     runStart = runEnd;
   }
   return { spanA: buildPolyline(pointsA), spanB: buildPolyline(pointsB), fills };

@@ -1,5 +1,5 @@
 /** Paths use integer tenths of a dp, because integers convert to text much faster than fractions. */
-const PATH_UNITS_PER_DP = 10;
+export const PATH_UNITS_PER_DP = 10;
 
 export function toPathUnits(dp: number): number {
   return Math.round(dp * PATH_UNITS_PER_DP);

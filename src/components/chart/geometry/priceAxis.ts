@@ -7,7 +7,7 @@ import { formatAxisPrice, LABEL_HEIGHT } from './chartLayout';
 import { getValueAtY, getValueY, type ValueScale } from './scales';
 
 const TARGET_TICK_SPACING = 46;
-const MIN_TICK_COUNT = 3;
+const MIN_TICK_COUNT = 2;
 const MAX_TICK_COUNT = 8;
 
 export interface AxisLabel {

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 
 import { STOCK_SOURCE_ID } from '../../../engine/instrument';
 import { getAllCandles, type CandleSeries } from '../../../engine/series';
-import { TIMEFRAME_INTERVAL_MS } from '../../../engine/timeframe';
+import { DAY_MS, MINUTE_MS, TIMEFRAME_INTERVAL_MS } from '../../../engine/timeframe';
 import type { Locale } from '../../../format/locale';
 import { formatClockTime, getCandleDisplayDate } from '../../../format/time';
 import type { ChartData } from './chartData';
@@ -11,7 +11,7 @@ import { getTextWidth } from './chartLayout';
 import { getBarX, type IndexScale } from './scales';
 
 /** Wider than the longest label, "12:00 PM". */
-const MIN_TICK_SPACING = 68;
+const MIN_TICK_SPACING = 62;
 const MAX_TICK_COUNT = 8;
 
 interface Period {
@@ -19,17 +19,28 @@ interface Period {
   getKey: (date: Date) => number;
   /** The date-fns pattern of the label; without one, the label is the time of day. */
   datePattern?: string;
+  /** With labels further apart than this, only a few of its marks would fit, at uneven times. */
+  maxSpacingMs?: number;
 }
 
 /** Longest first. A bar that starts a longer period has the stronger claim to a label. */
 const PERIODS: readonly Period[] = [
   { getKey: (date) => date.getFullYear(), datePattern: 'yyyy' },
   { getKey: (date) => date.getMonth(), datePattern: 'MMM d' },
-  { getKey: (date) => Number(date.getDate() >= 15), datePattern: 'MMM d' },
-  { getKey: (date) => Math.min(4, Math.ceil(date.getDate() / 7)), datePattern: 'MMM d' },
-  { getKey: (date) => date.getDate(), datePattern: 'MMM d' },
+  {
+    getKey: (date) => Number(date.getDate() >= 15),
+    datePattern: 'MMM d',
+    maxSpacingMs: 14 * DAY_MS,
+  },
+  {
+    getKey: (date) => Math.min(4, Math.ceil(date.getDate() / 7)),
+    datePattern: 'MMM d',
+    maxSpacingMs: 7 * DAY_MS,
+  },
+  { getKey: (date) => date.getDate(), datePattern: 'MMM d', maxSpacingMs: 3 * DAY_MS },
   ...[720, 360, 120, 60, 30, 15, 5].map((minuteCount) => ({
     getKey: (date: Date) => Math.floor((date.getHours() * 60 + date.getMinutes()) / minuteCount),
+    maxSpacingMs: minuteCount * MINUTE_MS,
   })),
 ];
 
@@ -74,13 +85,15 @@ export function createTimeMarks(series: CandleSeries, slotCount: number): TimeMa
 
 /** Selects over the whole history, so that panning never changes which bars have a label. */
 function selectSpacedMarks(
-  marks: readonly TimeMark[],
-  slotCount: number,
+  { timeMarks, slotCount, timeframe }: ChartData,
   minBarDistance: number,
 ): TimeMark[] {
+  const spacingMs = minBarDistance * TIMEFRAME_INTERVAL_MS[timeframe];
   const isSlotReserved = new Array<boolean>(slotCount).fill(false);
   const selectedMarks: TimeMark[] = [];
-  for (const mark of marks) {
+  for (const mark of timeMarks) {
+    const { maxSpacingMs = Infinity } = PERIODS[mark.periodIndex]!;
+    if (spacingMs > maxSpacingMs) break;
     if (isSlotReserved[mark.barIndex]) continue;
     isSlotReserved.fill(
       true,
@@ -102,13 +115,11 @@ export function getTimeTicks(data: ChartData, indexScale: IndexScale, locale: Lo
   const plotWidth = indexScale.barCount * indexScale.slotWidth;
   const minSpacing = Math.max(MIN_TICK_SPACING, plotWidth / MAX_TICK_COUNT);
   const minBarDistance = Math.ceil(minSpacing / indexScale.slotWidth);
-  const ticks = selectSpacedMarks(data.timeMarks, data.slotCount, minBarDistance).flatMap(
-    (mark) => {
-      const x = getBarX(indexScale, mark.barIndex);
-      if (x < 0 || x > plotWidth) return [];
-      const label = formatMark(mark, locale);
-      return x < getTextWidth(label.length) / 2 ? [] : { barIndex: mark.barIndex, x, label };
-    },
-  );
+  const ticks = selectSpacedMarks(data, minBarDistance).flatMap((mark) => {
+    const x = getBarX(indexScale, mark.barIndex);
+    if (x < 0 || x > plotWidth) return [];
+    const label = formatMark(mark, locale);
+    return x < getTextWidth(label.length) / 2 ? [] : { barIndex: mark.barIndex, x, label };
+  });
   return sort(ticks, ({ x }) => x);
 }

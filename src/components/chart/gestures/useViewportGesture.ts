@@ -15,6 +15,8 @@ import { useStableCallback } from './useStableCallback';
 const PAN_ACTIVATION_DISTANCE = 8;
 /** A touch that first moves this far vertically is left to the page's scroll view. */
 const SCROLL_ACTIVATION_DISTANCE = 12;
+/** `withDecay` compounds this on every frame: its default of 0.998 ends a fling within 0.3 s. */
+const DECELERATION = 0.9998;
 
 interface ViewportGesture {
   gesture: ComposedGesture;
@@ -52,7 +54,9 @@ export function useViewportGesture(
       .failOffsetY([-SCROLL_ACTIVATION_DISTANCE, SCROLL_ACTIVATION_DISTANCE])
       .onBegin(() => cancelAnimation(totalPanDistance))
       .onChange(({ changeX }) => totalPanDistance.set(totalPanDistance.get() + changeX))
-      .onEnd(({ velocityX }) => totalPanDistance.set(withDecay({ velocity: velocityX })));
+      .onEnd(({ velocityX }) =>
+        totalPanDistance.set(withDecay({ velocity: velocityX, deceleration: DECELERATION })),
+      );
     const pinch = Gesture.Pinch()
       .withTestId(`pinch-${timeframe}`)
       .onChange(({ scaleChange, focalX }) => scheduleOnRN(applyZoom, scaleChange, focalX));

@@ -26,7 +26,6 @@ interface ChartLayersProps {
 export function ChartLayers({ frame, layers, levels, crosshair }: ChartLayersProps): ReactNode {
   const { data, layout } = frame;
   const levelTags = useMemo(() => createLevelTags(frame, levels), [frame, levels]);
-  // A replayed candle shows the divergence of its own analysis as well as the current one.
   const isReplay = crosshair !== null && crosshair.barIndex < data.closedCandles.length - 1;
   const replayedDivergence = isReplay ? findDivergenceAt(data, crosshair.barIndex) : null;
   const rsi = crosshair ? data.rsi[crosshair.barIndex] : data.rsi.at(-1);
@@ -36,8 +35,7 @@ export function ChartLayers({ frame, layers, levels, crosshair }: ChartLayersPro
       <GridLayer frame={frame} />
       <PriceLayer frame={frame} layers={layers} />
       <RsiLayer frame={frame} />
-      {data.divergence && <DivergenceLayer frame={frame} divergence={data.divergence} />}
-      {replayedDivergence && <DivergenceLayer frame={frame} divergence={replayedDivergence} />}
+      <DivergenceLayer frame={frame} replayedDivergence={replayedDivergence} />
       <LevelLines frame={frame} tags={levelTags} />
       <RsiCaption
         layout={layout}

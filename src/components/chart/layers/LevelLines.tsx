@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { G } from 'react-native-svg';
 
 import type { ChartFrame } from '../geometry/chartFrame';
 import { buildHorizontalLines } from '../geometry/pathCommands';
@@ -29,9 +28,7 @@ export const LevelLines = memo(function LevelLines({ frame, tags }: LevelLinesPr
   return (
     <Pane width={plotWidth} bounds={pricePane}>
       <Stroke path={buildLines('average')} color="textMuted" dashPattern={LEVEL_DASH_PATTERN} />
-      <G testID="alerts-layer">
-        <Stroke path={buildLines('alert')} color="accent" dashPattern={LEVEL_DASH_PATTERN} />
-      </G>
+      <Stroke path={buildLines('alert')} color="accent" dashPattern={LEVEL_DASH_PATTERN} />
       <Stroke path={buildLines('risingPrice')} color="gain" dashPattern={LAST_PRICE_DASH_PATTERN} />
       <Stroke
         path={buildLines('fallingPrice')}

@@ -40,7 +40,7 @@ export const CrosshairReadout = memo(function CrosshairReadout({
   );
 
   return (
-    <View style={styles.columns}>
+    <View testID="crosshair-readout" style={styles.columns}>
       {columns.map((fields, columnIndex) => (
         <View
           key={columnIndex}

@@ -65,7 +65,7 @@ export function DetailHeader({
   return (
     <View style={styles.header}>
       <BackButton onPress={isFullScreen ? actions.toggleFullScreen : () => navigation.goBack()} />
-      <View style={styles.title}>
+      <View style={[styles.title, Boolean(children) && styles.titleBesideContent]}>
         <InstrumentTitle instrument={instrument} timeframe={timeframe} caption={caption} />
       </View>
       <View style={styles.content}>{children}</View>
@@ -89,8 +89,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.lg,
   },
-  // The minimum fits a candle's time, so the content beside it does not move with the crosshair.
-  title: { flexShrink: 1, minWidth: 196, marginHorizontal: spacing.sm, flexDirection: 'row' },
-  content: { flex: 1 },
+  title: { flexShrink: 1, marginHorizontal: spacing.sm, flexDirection: 'row' },
+  // Fits a candle's time, so the content beside it does not move with the crosshair.
+  titleBesideContent: { minWidth: 196 },
+  content: { flex: 1, paddingVertical: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.xs, marginRight: -2 },
 });

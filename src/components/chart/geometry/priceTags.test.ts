@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+
+import { createFlatCandles } from '../../../../test/fixtures/candles';
+import { buildChartData, buildChartFrame } from '../../../../test/support/chartFrames';
+import { createLevelTags, stackTags, type PriceLevels } from './priceTags';
+
+const frame = buildChartFrame(buildChartData(createFlatCandles([100, 200, 150])));
+
+function getTags(levels: Partial<PriceLevels>) {
+  const tags = createLevelTags(frame, {
+    livePrice: null,
+    alertTargets: [],
+    averagePrice: null,
+    ...levels,
+  });
+  return stackTags(tags, frame.layout.pricePane);
+}
+
+test('the last price is the live price', () => {
+  expect(getTags({ livePrice: 151 })).toMatchObject([{ price: 151 }]);
+});
+
+test('without a live price, the last price is the last close', () => {
+  expect(getTags({ livePrice: null })).toMatchObject([{ price: 150 }]);
+});
+
+test('an alert just below the last price has its tag directly below the price’s tag', () => {
+  const [priceTag, alertTag] = getTags({ alertTargets: [149] });
+
+  expect(alertTag.y - priceTag.y).toBeCloseTo(19);
+});
+
+test('of the alerts outside the pane, only the nearest on each side has a tag', () => {
+  const alertTags = getTags({ alertTargets: [1000, 10, 900, 20] }).slice(1);
+
+  expect(alertTags).toMatchObject([
+    { price: 900, overflow: 'above' },
+    { price: 20, overflow: 'below' },
+  ]);
+});
+
+test('tags above the pane stack down from its top edge', () => {
+  const tags = getTags({ averagePrice: 800, alertTargets: [900] }).slice(1);
+
+  expect(tags).toMatchObject([
+    { kind: 'average', y: 9 },
+    { kind: 'alert', y: 28 },
+  ]);
+});
