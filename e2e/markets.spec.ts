@@ -13,6 +13,13 @@ async function swipeCard(page: Page, name: RegExp, fromRatio: number, toRatio: n
   );
 }
 
+async function openReorderScreen(page: Page) {
+  await openApp(page);
+  await tapButton(page, /^Sort/);
+  await tapButton(page, 'Reorder list');
+  await page.getByText('Sort by').waitFor({ state: 'detached' });
+}
+
 test('swiping a card to the left asks before deleting it', async ({ page }) => {
   await openApp(page);
 
@@ -30,10 +37,7 @@ test('swiping a card to the right makes it a favourite', async ({ page }) => {
 });
 
 test('dragging a handle moves its instrument', async ({ page }) => {
-  await openApp(page);
-  await tapButton(page, /^Sort/);
-  await tapButton(page, 'Reorder list');
-  await page.getByText('Sort by').waitFor({ state: 'detached' });
+  await openReorderScreen(page);
 
   await holdAndDrag(
     page,
@@ -42,6 +46,19 @@ test('dragging a handle moves its instrument', async ({ page }) => {
   );
 
   await expect(getButton(page, 'Move BTC/USDT, 4 of 30')).toBeVisible();
+});
+
+test('holding a dragged row at the bottom edge scrolls it to the end', async ({ page }) => {
+  await openReorderScreen(page);
+  const { x, y } = await getPointIn(page.getByTestId('handle-BTC/USDT'), 0.5, 0.5);
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, WINDOW_SIZES.phone.height, { steps: 10 });
+  await expect(getButton(page, /^Move MON\/USDT/)).toBeInViewport({ ratio: 1 });
+  await page.mouse.up();
+
+  await expect(getButton(page, 'Move BTC/USDT, 30 of 30')).toBeVisible();
 });
 
 test('a tablet shows cards side by side', async ({ page }) => {

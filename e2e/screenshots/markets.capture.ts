@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, tapButton, tapDevControls } from '../support/app';
 import { captureStates } from '../support/captureStates';
+import { getPointIn, holdAndDrag } from '../support/touch';
 
 function waitForScores(page: Page) {
   return getButton(page, /^SOL\/USDT, .*score \d+/).waitFor();
@@ -20,6 +21,17 @@ captureStates('markets list', async (page, captureState) => {
   await page.getByRole('radio', { name: /^Change/ }).tap();
   await tapButton(page, 'Favourites');
   await captureState('markets-favourites');
+});
+
+captureStates('markets card actions', async (page, captureState) => {
+  await waitForScores(page);
+  await holdAndDrag(page, await getPointIn(getButton(page, /^SOL\/USDT, /), 0.5, 0.4));
+  await getButton(page, 'Delete').waitFor();
+  await captureState('markets-card-menu');
+
+  await tapButton(page, 'Delete');
+  await getButton(page, 'Cancel').waitFor();
+  await captureState('markets-delete');
 });
 
 captureStates('markets failures', async (page, captureState) => {

@@ -4,7 +4,7 @@ import { captureStates } from '../support/captureStates';
 const TABLET_SIZES = [WINDOW_SIZES.tabletPortrait, WINDOW_SIZES.tabletLandscape, WINDOW_SIZES.wide];
 
 captureStates(
-  'overview',
+  'overview grid',
   async (page, captureState) => {
     await openTab(page, 'Overview');
     await getButton(page, /^INJ\/USDT, .*1 day \w+ cloud/).waitFor();
@@ -13,8 +13,14 @@ captureStates(
     await tapDevControls(page, 'Offline');
     await getButton(page, 'Retry').waitFor();
     await captureState('overview-offline');
+  },
+  TABLET_SIZES,
+);
 
-    await tapDevControls(page, 'Offline', 'Slow responses', 'Restore the sample');
+captureStates(
+  'overview first start',
+  async (page, captureState) => {
+    await tapDevControls(page, 'Slow responses', 'Restore the sample');
     await openTab(page, 'Overview');
     await captureState('overview-loading');
 

@@ -62,6 +62,21 @@ describe('searching for a pair', () => {
     expect(screen.getByRole('radio', { name: 'SOL/USDT, Solana · 5 exchanges' })).toBeOnTheScreen();
   });
 
+  test('typing does not index the symbol lists again', async () => {
+    const services = createFakeServices();
+    const readBase = jest.fn(() => 'XMR');
+    const symbol = { id: 'XMREUR', base: 'XMR', quote: 'EUR', tickSize: null };
+    Object.defineProperty(symbol, 'base', { get: readBase });
+    services.market.exchanges.kraken.fetchSymbols = async () => [symbol];
+    await searchFor('x', services);
+    readBase.mockClear();
+
+    await typeText('Search pairs', 'xmr');
+
+    expect(screen.getByRole('radio', { name: /^XMR\/EUR/ })).toBeOnTheScreen();
+    expect(readBase).not.toHaveBeenCalled();
+  });
+
   test('a fully typed pair is selected on the default exchange', async () => {
     await searchFor(' btc usdt ', createFakeServices({ settings: { defaultSource: 'bybit' } }));
 

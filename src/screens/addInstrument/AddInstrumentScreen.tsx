@@ -44,6 +44,8 @@ export function AddInstrumentScreen({ navigation }: StackScreenProps<'AddInstrum
   const ticker = stockAccess === 'available' ? parseStockTicker(query) : null;
   const stockDraft = ticker === null ? null : createStockDraft(ticker);
   const draft = kind === 'crypto' ? pairSearch.draft : stockDraft;
+  const draftId = draft && getInstrumentId(draft);
+  const isWatched = watchedInstruments.some(({ id }) => id === draftId);
   const isTickerInvalid = kind === 'stock' && query !== '' && ticker === null;
   const isListFull = watchedInstruments.length >= MAX_INSTRUMENT_COUNT;
 
@@ -63,14 +65,9 @@ export function AddInstrumentScreen({ navigation }: StackScreenProps<'AddInstrum
       </View>
     </>
   );
+  // The key clears the error of a previous draft.
   const footer = draft && (
-    <AddFooter
-      // The key clears the error of a previous draft.
-      key={getInstrumentId(draft)}
-      draft={draft}
-      isWatched={watchedInstruments.some(({ id }) => id === getInstrumentId(draft))}
-      isListFull={isListFull}
-    />
+    <AddFooter key={draftId} draft={draft} isWatched={isWatched} isListFull={isListFull} />
   );
 
   return (
@@ -79,7 +76,7 @@ export function AddInstrumentScreen({ navigation }: StackScreenProps<'AddInstrum
         <Banner icon={Info} title="Your list is full" message={INSTRUMENT_LIMIT_MESSAGE} />
       )}
       {kind === 'crypto' ? (
-        <CryptoSearch query={query} search={pairSearch} />
+        <CryptoSearch query={query} search={pairSearch} isSelectionWatched={isWatched} />
       ) : (
         <StockLookup access={stockAccess} selectedTicker={ticker} onSelectTicker={setText} />
       )}

@@ -24,6 +24,8 @@ const SKELETON_ROW_COUNT = 5;
 interface CryptoSearchProps {
   query: string;
   search: PairSearch;
+  /** A watched pair keeps its source, so none is offered. */
+  isSelectionWatched: boolean;
 }
 
 function ResultsSkeleton(): ReactNode {
@@ -42,7 +44,7 @@ function ResultsSkeleton(): ReactNode {
   );
 }
 
-function SearchOutcome({ query, search }: CryptoSearchProps): ReactNode {
+function SearchOutcome({ query, search }: Pick<CryptoSearchProps, 'query' | 'search'>): ReactNode {
   const { isLoading, symbolsByExchange } = search.lists;
   if (search.results.length > 0) {
     return <PairResults search={search} title={query === '' ? 'Popular' : undefined} />;
@@ -62,7 +64,7 @@ function SearchOutcome({ query, search }: CryptoSearchProps): ReactNode {
   );
 }
 
-export function CryptoSearch({ query, search }: CryptoSearchProps): ReactNode {
+export function CryptoSearch({ query, search, isSelectionWatched }: CryptoSearchProps): ReactNode {
   const { errors, isLoading, retryFailed } = search.lists;
   const causes = errors.map(describeError).join(' ');
 
@@ -83,7 +85,7 @@ export function CryptoSearch({ query, search }: CryptoSearchProps): ReactNode {
   return (
     <>
       <SearchOutcome query={query} search={search} />
-      {search.selectedPair && search.draft && (
+      {search.selectedPair && search.draft && !isSelectionWatched && (
         <SourceOptions
           exchangeIds={search.selectedPair.exchangeIds}
           selectedSource={search.draft.primarySource}

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   // The minimum widths of `identity` and `figures` align the sparklines of consecutive cards.
   identity: { minWidth: 148, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   names: { flexShrink: 1 },
-  figures: { minWidth: 100, maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
+  figures: { minWidth: 100, maxWidth: '45%', alignItems: 'flex-end', gap: 3 },
   // The padding clears the favourite button, which `MarketCard` draws over this corner.
   summaryRow: {
     minHeight: 22,

@@ -11,7 +11,7 @@ import { PriceRefreshControl } from '../shared/PriceRefreshControl';
 import { MarketCard } from './MarketCard';
 import { useSortedInstruments } from './useSortedInstruments';
 
-const MIN_COLUMN_WIDTH = 370;
+const MIN_COLUMN_WIDTH = 350;
 /** Half of the gap between two cards. */
 const CARD_MARGIN = 5;
 

@@ -29,7 +29,8 @@ function buildCachedEntry(kind: MarketErrorKind, ageMinutes: number): QuoteEntry
 }
 
 function buildFeed(entries: QuoteEntry[], { fallbackEnabled = true } = {}): PriceFeed {
-  return { entries, fallbackEnabled, now: NOW, locale: DECIMAL_POINT_LOCALE };
+  const symbols = entries.map((_, index) => `COIN${index + 1}/USDT`);
+  return { symbols, entries, fallbackEnabled, now: NOW, locale: DECIMAL_POINT_LOCALE };
 }
 
 describe('describeFeedAge', () => {
@@ -107,12 +108,21 @@ describe('describeFeedFailure', () => {
     expect(describeFeedFailure(feed)?.message).toBe('There are no saved prices yet.');
   });
 
-  test('a failure beside live prices names its source and counts its instruments', () => {
+  test('a failure beside live prices names its source and its instrument', () => {
     const feed = buildFeed([buildLiveEntry(0), buildCachedEntry('network', 30)]);
 
     expect(describeFeedFailure(feed)).toMatchObject({
       title: 'Binance can’t be reached',
-      message: 'Showing prices saved at 09:30 for 1 instrument.',
+      message: 'Showing prices saved at 09:30 for COIN2/USDT.',
     });
+  });
+
+  test('more than two failed instruments are counted', () => {
+    const failedEntries = Array.from({ length: 3 }, () => buildFailedEntry('server'));
+    const feed = buildFeed([buildLiveEntry(0), ...failedEntries]);
+
+    expect(describeFeedFailure(feed)?.message).toBe(
+      'There are no saved prices for 3 instruments yet.',
+    );
   });
 });

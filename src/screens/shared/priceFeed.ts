@@ -2,7 +2,7 @@ import { max, min } from 'd3-array';
 
 import { SECOND_MS } from '../../engine/timeframe';
 import type { Locale } from '../../format/locale';
-import { formatCount } from '../../format/text';
+import { formatCount, formatList } from '../../format/text';
 import { formatTimestamp } from '../../format/time';
 import { describeMarketError } from '../../market/describeMarketError';
 import type { MarketErrorKind } from '../../market/MarketError';
@@ -10,6 +10,8 @@ import { getPriceStatus, type QuoteEntry } from '../../state/market/quoteEntry';
 
 /** One polling interval and the time that its requests can take. */
 const RECENT_UPDATE_MS = 90 * SECOND_MS;
+
+const MAX_NAMED_SYMBOL_COUNT = 2;
 
 /** A retry cannot resolve these, so the instrument's own row explains them. */
 const PERMANENT_ERROR_KINDS: readonly MarketErrorKind[] = [
@@ -20,7 +22,8 @@ const PERMANENT_ERROR_KINDS: readonly MarketErrorKind[] = [
 
 /** The state of the whole list's prices. */
 export interface PriceFeed {
-  /** One for each watched instrument. */
+  symbols: readonly string[];
+  /** One for each of `symbols`, in the same order. */
   entries: readonly QuoteEntry[];
   fallbackEnabled: boolean;
   now: number;
@@ -49,20 +52,25 @@ export function describeFeedAge({ entries, now, locale }: PriceFeed): string | n
   return entries.every(({ error }) => error) ? 'no prices yet' : 'updating…';
 }
 
-function describeFailedPrices(failedEntries: readonly QuoteEntry[], feed: PriceFeed): string {
-  const isPartial = feed.entries.some(isLive);
-  const scope = isPartial ? ` for ${formatCount(failedEntries.length, 'instrument')}` : '';
-  const cachedAt = min(failedEntries, getFetchTime);
+function hasRetryableError({ error }: QuoteEntry): boolean {
+  return error !== null && !PERMANENT_ERROR_KINDS.includes(error.kind);
+}
+
+function describeFailedPrices(feed: PriceFeed): string {
+  const failedSymbols = feed.symbols.filter((_, index) => hasRetryableError(feed.entries[index]!));
+  const failedText =
+    failedSymbols.length > MAX_NAMED_SYMBOL_COUNT
+      ? formatCount(failedSymbols.length, 'instrument')
+      : formatList(failedSymbols);
+  const scope = feed.entries.some(isLive) ? ` for ${failedText}` : '';
+  const cachedAt = min(feed.entries.filter(hasRetryableError), getFetchTime);
   if (cachedAt === undefined) return `There are no saved prices${scope} yet.`;
   return `Showing prices saved at ${formatTimestamp(cachedAt, feed.now, feed.locale)}${scope}.`;
 }
 
 /** Explains why prices failed to refresh. Returns null without a failure that a retry can resolve. */
 export function describeFeedFailure(feed: PriceFeed): FeedFailure | null {
-  const failedEntries = feed.entries.filter(
-    ({ error }) => error && !PERMANENT_ERROR_KINDS.includes(error.kind),
-  );
-  const errors = failedEntries.flatMap(({ error }) => error ?? []);
+  const errors = feed.entries.filter(hasRetryableError).flatMap(({ error }) => error ?? []);
   const [firstError] = errors;
   if (!firstError) return null;
 
@@ -77,7 +85,7 @@ export function describeFeedFailure(feed: PriceFeed): FeedFailure | null {
   return {
     isOffline,
     title: isOffline ? 'You’re offline' : describeMarketError(firstError),
-    message: describeFailedPrices(failedEntries, feed),
+    message: describeFailedPrices(feed),
   };
 }
 

@@ -12,8 +12,9 @@ export function usePriceFeed<Selection>(selector: (feed: PriceFeed) => Selection
   const fallbackEnabled = useSetting('fallbackEnabled');
   const now = useNow();
   const locale = useLocale();
+  const symbols = instruments.map(({ displaySymbol }) => displaySymbol);
   return useStoreSelector(useStores().quotes, (entriesById) => {
     const entries = instruments.map(({ id }) => getQuoteEntry(entriesById, id));
-    return selector({ entries, fallbackEnabled, now, locale });
+    return selector({ symbols, entries, fallbackEnabled, now, locale });
   });
 }
