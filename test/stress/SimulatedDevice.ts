@@ -3,6 +3,7 @@ import { vi } from 'vitest';
 
 import { EXCHANGE_IDS } from '../../src/engine/instrument';
 import { SECOND_MS } from '../../src/engine/timeframe';
+import { MarketError } from '../../src/market/MarketError';
 import { createStores, type Stores } from '../../src/state/createStores';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { FakeLifecycle } from '../fakes/FakeLifecycle';
@@ -15,6 +16,8 @@ const LAUNCH_DURATION_MS = 2 * SECOND_MS;
 
 export function isSimulatedFailure(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
+  // The request queue creates these itself, for a simulated missing response or rate limit.
+  if (error instanceof MarketError && ['timeout', 'rate_limit'].includes(error.kind)) return true;
   return /simulated/i.test(error.message) || isSimulatedFailure(error.cause);
 }
 
