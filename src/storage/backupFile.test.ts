@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 
 import { BACKUP_V1_TEXT, USER_DATA_V1_TEXT } from '../../test/fixtures/storedFiles';

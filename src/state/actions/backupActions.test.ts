@@ -1,5 +1,5 @@
-import fc from 'fast-check';
-import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { VALID_STOCK_API_KEY } from '../../../test/fakes/FakeMarket';
@@ -7,9 +7,9 @@ import { BACKUP_V1_TEXT } from '../../../test/fixtures/storedFiles';
 import { START_TIME } from '../../../test/fixtures/time';
 import { buildAlert, buildInstrument, buildUserData } from '../../../test/fixtures/userData';
 import { userDataArbitrary } from '../../../test/fixtures/userDataArbitrary';
+import { installFakeClock, loadStores } from '../../../test/support/marketStores';
 import { DAY_MS } from '../../engine/timeframe';
 import type { UserData } from '../../engine/userData';
-import { createStores } from '../createStores';
 import { exportBackup, pickBackup, restoreBackup } from './backupActions';
 
 const storedData = buildUserData({
@@ -17,20 +17,12 @@ const storedData = buildUserData({
   alerts: [buildAlert()],
 });
 
-beforeEach(() => {
-  vi.useFakeTimers({ now: START_TIME });
-});
-
-afterEach(() => {
-  vi.useRealTimers();
-});
+installFakeClock();
 
 /** Without `data` the device is a fresh install. */
 async function startDevice(data?: UserData) {
   const services = createFakeServices(data);
-  const stores = createStores(services);
-  await stores.loadStoredState();
-  return { ...services, stores };
+  return { ...services, stores: await loadStores(services) };
 }
 
 test('export, fresh install and restore give equal data', async () => {

@@ -4,9 +4,9 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { VALID_STOCK_API_KEY } from '../../../test/fakes/FakeMarket';
 import { START_TIME } from '../../../test/fixtures/time';
 import { buildInstrument } from '../../../test/fixtures/userData';
+import { loadStores } from '../../../test/support/marketStores';
 import { HOUR_MS } from '../../engine/timeframe';
 import { EMPTY_USER_DATA } from '../../engine/userData';
-import { createStores } from '../createStores';
 import { saveStockKey, setSignalTimeframe, testStockKey, updateSettings } from './settingsActions';
 
 const NOW = START_TIME + HOUR_MS;
@@ -19,17 +19,15 @@ afterEach(() => {
   vi.useRealTimers();
 });
 
-async function loadStores() {
+async function loadStoresWithFavourite() {
   const services = createFakeServices({
     instruments: [buildInstrument('BTC/USDT', { isFavourite: true })],
   });
-  const stores = createStores(services);
-  await stores.loadStoredState();
-  return { stores, market: services.market };
+  return { stores: await loadStores(services), market: services.market };
 }
 
 test('updateSettings changes only the given settings', async () => {
-  const { stores } = await loadStores();
+  const { stores } = await loadStoresWithFavourite();
 
   await updateSettings(stores, { defaultSource: 'okx' });
 
@@ -41,7 +39,7 @@ test('updateSettings changes only the given settings', async () => {
 
 describe('setSignalTimeframe', () => {
   test('concurrent changes all take effect, in timeframe order', async () => {
-    const { stores } = await loadStores();
+    const { stores } = await loadStoresWithFavourite();
 
     await Promise.all([
       setSignalTimeframe(stores, '1h', true),
@@ -53,7 +51,7 @@ describe('setSignalTimeframe', () => {
   });
 
   test('only the enabled timeframe starts scanning from now', async () => {
-    const { stores } = await loadStores();
+    const { stores } = await loadStoresWithFavourite();
 
     await setSignalTimeframe(stores, '1h', true);
 
@@ -70,7 +68,7 @@ describe('testStockKey', () => {
     [VALID_STOCK_API_KEY, 'accepted'],
     ['wrong-key', 'rejected'],
   ])('the key %s is %s', async (apiKey, status) => {
-    const { stores } = await loadStores();
+    const { stores } = await loadStoresWithFavourite();
 
     expect(await testStockKey(stores, apiKey)).toEqual({ status });
   });
@@ -78,7 +76,7 @@ describe('testStockKey', () => {
   test.each(['network', 'timeout', 'rate_limit', 'server', 'invalid_response'] as const)(
     'a %s error leaves the key unverified',
     async (kind) => {
-      const { stores, market } = await loadStores();
+      const { stores, market } = await loadStoresWithFavourite();
       market.failSource('stock_provider', kind);
 
       const result = await testStockKey(stores, VALID_STOCK_API_KEY);
@@ -90,7 +88,7 @@ describe('testStockKey', () => {
 
 describe('saveStockKey', () => {
   test('a rejected key does not replace the saved one', async () => {
-    const { stores } = await loadStores();
+    const { stores } = await loadStoresWithFavourite();
     await saveStockKey(stores, VALID_STOCK_API_KEY);
 
     await saveStockKey(stores, 'wrong-key');
@@ -99,7 +97,7 @@ describe('saveStockKey', () => {
   });
 
   test('a key is saved while the service is unreachable', async () => {
-    const { stores, market } = await loadStores();
+    const { stores, market } = await loadStoresWithFavourite();
     market.disconnectNetwork();
 
     await saveStockKey(stores, 'untested-key');
