@@ -68,9 +68,9 @@ export function createWidgetPreviewSvg(): string {
     drawMark(lightColors.accent, padding, 15, markSize),
     drawText('Portfolio · USDT', [padding + markSize + textGap, 27], 'caption', 'textMuted', SANS),
     drawText('+18.42%', [padding, 74], 'headline', 'gain', MONO),
-    drawText('All time', [padding, 93], 'caption', 'textMuted', SANS),
+    drawText('All time', [padding, 93], 'micro', 'textMuted', SANS),
     drawText('+1.3%', [padding, 110], 'caption', 'gain', MONO),
-    drawText('24h', [padding + 40, 110], 'caption', 'textMuted', SANS),
+    drawText('24h', [padding + 40, 110], 'micro', 'textMuted', SANS),
     drawText('As of Jan 9, 09:40', [padding, 143], 'micro', 'textMuted', SANS),
     ...EXAMPLE_ROWS.map(drawRow),
   ]);

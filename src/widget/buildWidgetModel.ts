@@ -20,7 +20,7 @@ const EMPTY_HEADINGS: Record<AssetFilter, string> = {
   crypto: 'No crypto yet',
 };
 
-const EMPTY_ACTION = 'Tap to record one';
+const EMPTY_ACTION = 'Record a position';
 const NO_PRICES_TEXT = 'No prices yet';
 
 interface DisplayContext {

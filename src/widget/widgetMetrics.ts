@@ -1,10 +1,13 @@
 import { spacing } from '../theme/layout';
 import { typography } from '../theme/typography';
 
-/** Sizes that the widgets of both platforms share, in points or dp. */
+/** The sizes of the widgets on both platforms, in points or dp. */
 export const widgetMetrics = {
   padding: spacing.lg,
+  circularPadding: spacing.sm,
   columnGap: spacing.md,
+  rowGap: spacing.sm,
+  lineGap: spacing.xs / 2,
   logoGap: spacing.sm,
   textGap: spacing.xs,
   markSize: 16,

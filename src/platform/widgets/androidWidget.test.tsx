@@ -62,7 +62,7 @@ function joinTexts(tree: WidgetNode) {
 
 const SUMMARY_TEXT =
   'Crypto · USDT | 63,620 | +1.3% | 24h | +22,292 | All time | As of Jan 9, 09:40';
-const EMPTY_TEXT = 'Portfolio | No positions yet | Tap to record one';
+const EMPTY_TEXT = 'Portfolio | No positions yet | Record a position';
 
 beforeEach(() => {
   AndroidWidget.drawWidgetById.mockClear();

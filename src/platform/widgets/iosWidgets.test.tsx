@@ -56,7 +56,7 @@ const SUMMARY_TEXTS = [
   'As of Jan 9, 09:40',
 ];
 const ROW_TEXTS = ['BTC', '97,413', '+23,706', '+94.8%', 'S', 'SOL', '186.42', '−1,414', '−8.7%'];
-const EMPTY_TEXTS = ['Portfolio', 'No positions yet', 'Tap to record one'];
+const EMPTY_TEXTS = ['Portfolio', 'No positions yet', 'Record a position'];
 
 const logError = jest.fn();
 

@@ -22,7 +22,7 @@ function Detail({ figure, label, colors }: DetailLine & { colors: Colors }): Rea
       style={{ height: DETAIL_HEIGHT, flexDirection: 'row', flexGap: widgetMetrics.textGap }}
     >
       {figure && <TextLine {...figure} colors={colors} size="caption" font="mono" />}
-      <TextLine {...label} colors={colors} size="caption" />
+      <TextLine {...label} colors={colors} size="micro" />
     </FlexWidget>
   );
 }

@@ -107,10 +107,11 @@ export function HomeScreenWidget(
 
   function Summary({ summary }: { summary: HomeScreenSummary }): ReactElement {
     const { headline, details, timestamp } = summary;
+    const lineGap = details.length > 2 ? 0 : metrics.lineGap;
     return (
       <MainColumn>
-        <TextLine text={headline.text} color={headline.color} size="headline" isFigure />
-        <VStack alignment="leading" spacing={0}>
+        <VStack alignment="leading" spacing={lineGap}>
+          <TextLine text={headline.text} color={headline.color} size="headline" isFigure />
           {details.map(({ figure, label }) => (
             <HStack key={label.text} spacing={metrics.textGap}>
               {figure && (
@@ -170,12 +171,13 @@ export function HomeScreenWidget(
       );
     }
     if (environment.widgetFamily === 'systemSmall') return <Summary summary={model} />;
+    const rowGap = model.rows.length > 3 ? metrics.lineGap : metrics.rowGap;
     return (
       <HStack spacing={metrics.columnGap}>
         <VStack modifiers={[frame({ width: metrics.summaryWidth })]}>
           <Summary summary={model} />
         </VStack>
-        <VStack spacing={metrics.textGap}>
+        <VStack spacing={rowGap}>
           {model.rows.map((row) => (
             <Row key={row.key} row={row} />
           ))}

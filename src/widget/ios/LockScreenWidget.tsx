@@ -72,7 +72,7 @@ export function LockScreenWidget(
     return (
       <ZStack modifiers={spokenModifiers}>
         <AccessoryWidgetBackground />
-        <VStack spacing={0} modifiers={[padding({ horizontal: metrics.logoGap })]}>
+        <VStack spacing={0} modifiers={[padding({ horizontal: metrics.circularPadding })]}>
           {mark}
           <TextLine text={model.circularText} size="heading" />
         </VStack>
