@@ -4,7 +4,7 @@ import { getButton, openTab, tapButton, tapDevControls } from '../support/app';
 import { captureStates } from '../support/captureStates';
 
 const TRIGGERED_ALERT = /^ETH\/USD (above|below) .*, Triggered/;
-const ACTIVE_ALERT = /^SOL\/USDT below/;
+const SOL_ALERT = /^SOL\/USDT below/;
 
 async function openCheckedAlerts(page: Page) {
   await openTab(page, 'Alerts');
@@ -24,19 +24,21 @@ captureStates('alerts list', async (page, captureState) => {
 
   await tapButton(page, TRIGGERED_ALERT);
   await captureState('alert-editor-triggered');
-  await tapButton(page, 'Delete alert');
-  await captureState('alerts-deleted');
+  await tapButton(page, 'Close');
 
-  await tapButton(page, 'Undo');
-  await tapButton(page, ACTIVE_ALERT);
+  await tapButton(page, SOL_ALERT);
   await captureState('alert-editor-active');
   await tapButton(page, 'Turn off');
-  await tapButton(page, ACTIVE_ALERT);
+  await tapButton(page, SOL_ALERT);
   await captureState('alert-editor-off');
   await tapButton(page, 'Close');
 
   await tapDevControls(page, 'Deny notifications', 'Offline');
   await captureState('alerts-denied-offline');
+
+  await tapButton(page, SOL_ALERT);
+  await tapButton(page, 'Delete alert');
+  await captureState('alerts-deleted');
 });
 
 captureStates('alerts editor', async (page, captureState) => {

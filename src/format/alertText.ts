@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 import type { AlertDraft } from '../engine/alerts/alertEdits';
 import type { TriggeredAlert } from '../engine/alerts/events';
 import { calculateChangePct } from '../engine/numbers';
@@ -13,7 +15,7 @@ import { TIMEFRAME_LABELS } from './labels';
 import type { Locale } from './locale';
 import { formatExactNumber, formatPercent, formatPrice } from './numbers';
 import { formatList } from './text';
-import { formatTimestamp } from './time';
+import { formatDate, formatTimestamp } from './time';
 
 /** Numbers in this format can be parsed by `Number`. */
 const PLAIN_LOCALE: Locale = {
@@ -67,6 +69,18 @@ export function formatCrossing(
 ): string {
   const priceText = formatPrice(triggerPrice, locale, tickSize);
   return `Reached ${priceText} around ${formatTimestamp(triggeredAt, now, locale)}`;
+}
+
+/** Like `formatCrossing`, for a narrow row: an earlier day reads "Reached 3,421.90 on Jan 8". */
+export function formatShortCrossing(
+  alert: TriggeredAlert,
+  tickSize: number | null,
+  now: number,
+  locale: Locale,
+): string {
+  if (isSameDay(alert.triggeredAt, now)) return formatCrossing(alert, tickSize, now, locale);
+  const priceText = formatPrice(alert.triggerPrice, locale, tickSize);
+  return `Reached ${priceText} on ${formatDate(alert.triggeredAt, now)}`;
 }
 
 export function formatSignal({ kind, detail }: Pick<SignalEvent, 'kind' | 'detail'>): string {

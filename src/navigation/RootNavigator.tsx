@@ -13,10 +13,12 @@ import { StockKeyScreen } from '../screens/stockKey/StockKeyScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootNavigator(): ReactNode {
+  useNotificationTaps();
   return (
     <Stack.Navigator
       screenLayout={renderScreenLayout}

@@ -12,7 +12,6 @@ import { useUserData } from '../state/hooks/useUserData';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-import { useNotificationTaps } from './useNotificationTaps';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -27,8 +26,6 @@ function formatAlertsBadge(data: UserData): string | undefined {
 export function TabNavigator(): ReactNode {
   const isTablet = useIsTablet();
   const alertsBadge = useUserData(formatAlertsBadge);
-  useNotificationTaps();
-
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}

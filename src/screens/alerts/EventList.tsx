@@ -26,7 +26,7 @@ function Note({ text }: { text: string }): ReactNode {
 
 function AlertNote(): ReactNode {
   const text = useSetting('backgroundChecks')
-    ? 'While Tenki is closed, your device decides when it checks.'
+    ? 'Your device decides when background checks run.'
     : 'Background checks are off, so Tenki checks only while it is open.';
   return <Note text={text} />;
 }

@@ -1,6 +1,6 @@
 import { isTriggeredAlert } from '../../engine/alerts/events';
 import type { PriceAlert } from '../../engine/userData';
-import { formatCrossing, formatTargetDistance } from '../../format/alertText';
+import { formatShortCrossing, formatTargetDistance } from '../../format/alertText';
 import { PRICE_PROBLEM_LABELS } from '../../format/labels';
 import type { Locale } from '../../format/locale';
 import { capitalizeText } from '../../format/text';
@@ -13,7 +13,7 @@ export function formatAlertSubtitle(
   now: number,
   locale: Locale,
 ): string {
-  if (isTriggeredAlert(alert)) return formatCrossing(alert, tickSize, now, locale);
+  if (isTriggeredAlert(alert)) return formatShortCrossing(alert, tickSize, now, locale);
   if (status === 'loading') return 'Loading the price…';
   const phrases = price === null ? [] : [formatTargetDistance(alert.target, price, locale)];
   if (status !== 'live') phrases.push(PRICE_PROBLEM_LABELS[status]);

@@ -30,7 +30,7 @@ function useAlertCreation(): (draft: AlertDraft) => Promise<void> {
       const alertId = duplicate?.id ?? (await addAlert(stores, draft));
       const edit = {
         label: 'Edit',
-        onPress: () => navigation.navigate('AlertEditor', { alertId }),
+        onPress: () => navigation.push('AlertEditor', { alertId }),
       };
       const undo = { label: 'Undo', onPress: () => runAction(() => deleteAlert(stores, alertId)) };
       playHaptic('success');

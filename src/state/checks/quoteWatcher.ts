@@ -1,6 +1,6 @@
 import { findQuoteCrossing } from '../../engine/alerts/crossing';
 import type { Quote } from '../../engine/quote';
-import { SECOND_MS } from '../../engine/timeframe';
+import { REQUEST_TIMEOUT_MS } from '../../market/sources';
 import { combineSubscriptions } from '../foreground';
 import { getQuoteEntry } from '../market/quoteEntry';
 import type { Unsubscribe } from '../store';
@@ -8,7 +8,7 @@ import type { CheckContext } from './checkContext';
 import { checkAlerts } from './checkSteps';
 
 /** How long a trigger waits for the candles that show when the crossing happened. */
-const CANDLE_TIMEOUT_MS = 3 * SECOND_MS;
+const CANDLE_TIMEOUT_MS = REQUEST_TIMEOUT_MS;
 
 /**
  * Triggers alerts from the prices that screens fetch between two checks.
