@@ -2,14 +2,23 @@ import type { AnalysisResult, LastCross } from '../engine/analysis/analyzeCandle
 import { findFormingStructure } from '../engine/analysis/structure';
 import { calculateChangePct } from '../engine/numbers';
 import type { TrendDirection } from '../engine/userData';
-import { getPriceMove, getTense, type WordingContext } from './analysisClauses';
+import { getPriceMove, type WordingContext } from './analysisClauses';
 import { TREND_ADJECTIVES } from './labels';
 import type { Locale } from './locale';
 import { formatNumber, formatPercent, type ChangeTone } from './numbers';
 import { capitalizeText, formatCount } from './text';
 
-export type AnalysisItemId =
-  'structure' | 'cloud' | 'kijun' | 'cross' | 'momentum' | 'divergence' | 'score';
+export const ANALYSIS_ITEM_TITLES = {
+  structure: 'Structure',
+  cloud: 'Cloud',
+  kijun: 'Price vs Kijun',
+  cross: 'Last cross',
+  momentum: 'Momentum',
+  divergence: 'RSI divergence',
+  score: 'Score',
+};
+
+export type AnalysisItemId = keyof typeof ANALYSIS_ITEM_TITLES;
 
 export interface AnalysisItem {
   title: string;
@@ -18,6 +27,8 @@ export interface AnalysisItem {
   tone: ChangeTone | 'accent';
   detail: string | null;
 }
+
+type ItemState = Omit<AnalysisItem, 'title'>;
 
 export interface ItemContext extends WordingContext {
   locale: Locale;
@@ -48,18 +59,16 @@ function formatStructureDetail(analysis: AnalysisResult): string {
   return forming ? `2 of 3 ${forming.structure} signs` : 'No clear direction';
 }
 
-function formatStructureItem(analysis: AnalysisResult): AnalysisItem {
+function formatStructureItem(analysis: AnalysisResult): ItemState {
   return {
-    title: 'Structure',
     value: findFormingStructure(analysis) ? 'Forming' : capitalizeText(analysis.structure),
     tone: STATE_TONES[analysis.structure],
     detail: formatStructureDetail(analysis),
   };
 }
 
-function formatCloudItem({ cloudPosition, cloudColor, cloudTwist }: AnalysisResult): AnalysisItem {
+function formatCloudItem({ cloudPosition, cloudColor, cloudTwist }: AnalysisResult): ItemState {
   return {
-    title: 'Cloud',
     value: `Price ${cloudPosition}`,
     tone: STATE_TONES[cloudPosition],
     detail: cloudTwist
@@ -68,9 +77,8 @@ function formatCloudItem({ cloudPosition, cloudColor, cloudTwist }: AnalysisResu
   };
 }
 
-function formatKijunItem(analysis: AnalysisResult, { locale }: ItemContext): AnalysisItem {
+function formatKijunItem(analysis: AnalysisResult, { locale }: ItemContext): ItemState {
   return {
-    title: 'Price vs Kijun',
     value: capitalizeText(analysis.priceVsKijun),
     tone: STATE_TONES[analysis.priceVsKijun],
     detail: formatPercent(calculateChangePct(analysis.kijun, analysis.close), locale),
@@ -83,38 +91,36 @@ function formatDirection(direction: TrendDirection | null): Pick<AnalysisItem, '
 }
 
 function formatCrossDetail({ pct, barsAgo }: LastCross, context: ItemContext): string {
-  const age = barsAgo === 0 ? 'new' : `${formatCount(barsAgo, 'bar')} ${getTense(context).ago}`;
+  const ageSuffix = context.isReplay ? 'old' : 'ago';
+  const age = barsAgo === 0 ? 'new' : `${formatCount(barsAgo, 'bar')} ${ageSuffix}`;
   return `Gap ${formatPercent(pct, context.locale)} · ${age}`;
 }
 
-function formatCrossItem({ lastCross }: AnalysisResult, context: ItemContext): AnalysisItem {
+function formatCrossItem({ lastCross }: AnalysisResult, context: ItemContext): ItemState {
   return {
-    title: 'Last cross',
     ...formatDirection(lastCross && lastCross.type),
     detail: lastCross && formatCrossDetail(lastCross, context),
   };
 }
 
-function formatMomentumItem(analysis: AnalysisResult): AnalysisItem {
+function formatMomentumItem(analysis: AnalysisResult): ItemState {
   const move = getPriceMove(analysis);
   return {
-    title: 'Momentum',
     value: capitalizeText(analysis.momentum),
     tone: STATE_TONES[analysis.momentum],
     detail: move && capitalizeText(`${move.name} ${move.pace}`),
   };
 }
 
-function formatDivergenceItem(analysis: AnalysisResult, { locale }: ItemContext): AnalysisItem {
+function formatDivergenceItem(analysis: AnalysisResult, { locale }: ItemContext): ItemState {
   return {
-    title: 'RSI divergence',
     ...formatDirection(analysis.divergence),
     detail: `RSI ${formatRsi(analysis.rsi, locale)}`,
   };
 }
 
-function formatScoreItem({ score }: AnalysisResult): AnalysisItem {
-  return { title: 'Score', value: `${score} of 100`, tone: 'accent', detail: null };
+function formatScoreItem({ score }: AnalysisResult): ItemState {
+  return { value: `${score} of 100`, tone: 'accent', detail: null };
 }
 
 const ITEM_FORMATTERS = {
@@ -133,5 +139,5 @@ export function formatAnalysisItem(
   analysis: AnalysisResult,
   context: ItemContext,
 ): AnalysisItem {
-  return ITEM_FORMATTERS[itemId](analysis, context);
+  return { title: ANALYSIS_ITEM_TITLES[itemId], ...ITEM_FORMATTERS[itemId](analysis, context) };
 }

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/layout';
@@ -9,6 +9,17 @@ import { GLOSSARY, type TermId } from './glossary';
 import { TermFigure } from './TermFigure';
 
 const CALCULATION_TITLE = 'How it is calculated';
+
+function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="overline" color="textMuted">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
 
 interface ExplanationProps {
   termId: TermId;
@@ -22,15 +33,16 @@ export function Explanation({ termId, isBrief = false }: ExplanationProps): Reac
   const { explanation, calculation } = GLOSSARY[termId];
   return (
     <View style={styles.column}>
-      <TermFigure termId={termId} />
-      <Text>{explanation}</Text>
+      <Section title="How to read it">
+        <TermFigure termId={termId} />
+        <Text>{explanation}</Text>
+      </Section>
       {showsCalculation ? (
-        <View style={styles.calculation}>
-          <Text role="heading" variant="overline" color="textMuted">
-            {CALCULATION_TITLE}
-          </Text>
-          <Text>{calculation}</Text>
-        </View>
+        <Section title={CALCULATION_TITLE}>
+          {calculation.map((paragraph) => (
+            <Text key={paragraph}>{paragraph}</Text>
+          ))}
+        </Section>
       ) : (
         <View style={styles.disclosure}>
           <TextButton
@@ -45,7 +57,7 @@ export function Explanation({ termId, isBrief = false }: ExplanationProps): Reac
 }
 
 const styles = StyleSheet.create({
-  column: { gap: spacing.md },
-  calculation: { gap: spacing.xs, marginTop: spacing.xs },
-  disclosure: { alignSelf: 'flex-start', marginTop: -spacing.md },
+  column: { gap: spacing.lg, marginTop: spacing.xs },
+  section: { gap: spacing.sm },
+  disclosure: { alignSelf: 'flex-start', marginTop: -spacing.lg },
 });

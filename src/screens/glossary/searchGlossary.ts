@@ -30,7 +30,7 @@ export function searchGlossary(query: string): TermId[] {
       ...findTerms(({ subtitle, explanation, calculation }) => [
         subtitle,
         explanation,
-        calculation,
+        ...calculation,
       ]),
     ]),
   ];

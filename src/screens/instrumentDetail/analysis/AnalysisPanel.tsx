@@ -1,15 +1,13 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { GLOSSARY } from '../../../components/explanations/glossary';
 import { useSheet } from '../../../components/sheet/SheetProvider';
-import type { AnalysisItemId } from '../../../format/analysisItems';
+import { ANALYSIS_ITEM_TITLES, type AnalysisItemId } from '../../../format/analysisItems';
 import { useSeries } from '../../../state/hooks/useSeries';
-import { spacing } from '../../../theme/layout';
 import { AnalysisSkeleton } from './AnalysisSkeleton';
 import { ItemSections } from './ItemSections';
 import { ItemSheetContent } from './ItemSheetContent';
 import { LevelsSection } from './LevelsSection';
+import { PanelCell, PanelGrid } from './PanelGrid';
 import { PositionsSection } from './PositionsSection';
 import { SummaryCard } from './SummaryCard';
 import { SummaryText } from './SummaryText';
@@ -18,12 +16,12 @@ import { useAnalysisView, type AnalysisSelection } from './useAnalysisView';
 interface AnalysisPanelProps extends AnalysisSelection {
   onExitReplay: () => void;
   onShowOnChart: (openTime: number) => void;
-  /** `price` is exactly the level that the panel shows, and needs no further rounding. */
+  /** `price` is exactly the level that the panel shows. */
   onCreateAlert: (price: number) => void;
 }
 
 /**
- * Explains the chart in a column that neither scrolls nor has outer padding. It reads the stores;
+ * Explains the chart. It neither scrolls nor has outer padding, and it reads the stores itself;
  * the screen makes the series demands. It is empty when the series failed and has no cache.
  */
 export const AnalysisPanel = memo(function AnalysisPanel({
@@ -44,7 +42,7 @@ export const AnalysisPanel = memo(function AnalysisPanel({
 
   function explainItem(itemId: AnalysisItemId): void {
     openSheet({
-      title: GLOSSARY[itemId].title,
+      title: ANALYSIS_ITEM_TITLES[itemId],
       content: (
         <ItemSheetContent itemId={itemId} selection={selection} onShowOnChart={showOnChart} />
       ),
@@ -53,26 +51,30 @@ export const AnalysisPanel = memo(function AnalysisPanel({
 
   if (!view) return errorKind ? null : <AnalysisSkeleton />;
   return (
-    <View style={{ gap: spacing.lg }}>
-      <SummaryCard
-        view={view}
-        onExplainScore={() => explainItem('score')}
-        onExitReplay={onExitReplay}
-      >
-        <SummaryText instrumentId={instrumentId} view={view} />
-      </SummaryCard>
+    <PanelGrid>
+      <PanelCell>
+        <SummaryCard
+          view={view}
+          onExplainScore={() => explainItem('score')}
+          onExitReplay={onExitReplay}
+        >
+          <SummaryText instrumentId={instrumentId} view={view} />
+        </SummaryCard>
+      </PanelCell>
       {view.analysis && (
         <ItemSections analysis={view.analysis} context={view.context} onExplain={explainItem} />
       )}
-      {currentAnalysis && (
-        <LevelsSection
-          instrumentId={instrumentId}
-          analysis={currentAnalysis}
-          title={view.context.isReplay ? 'Levels to watch now' : 'Levels to watch'}
-          onCreateAlert={onCreateAlert}
-        />
-      )}
-      <PositionsSection instrument={selection.instrument} />
-    </View>
+      <PanelCell>
+        {currentAnalysis && (
+          <LevelsSection
+            instrumentId={instrumentId}
+            analysis={currentAnalysis}
+            title={view.context.isReplay ? 'Levels to watch now' : 'Levels to watch'}
+            onCreateAlert={onCreateAlert}
+          />
+        )}
+        <PositionsSection instrument={selection.instrument} />
+      </PanelCell>
+    </PanelGrid>
   );
 });

@@ -8,6 +8,7 @@ import {
   type ItemContext,
 } from '../../../format/analysisItems';
 import { ItemRow } from './ItemRow';
+import { PanelCell } from './PanelGrid';
 import { ScoreTermList } from './ScoreTermList';
 
 const SIGN_ITEM_IDS = ['structure', 'cloud', 'kijun', 'cross', 'momentum', 'divergence'] as const;
@@ -29,11 +30,15 @@ export function ItemSections({ analysis, context, onExplain }: ItemSectionsProps
   );
   return (
     <>
-      <ListSection>{SIGN_ITEM_IDS.map(renderItem)}</ListSection>
-      <ListSection title={`Why the score ${context.isReplay ? 'was' : 'is'} ${analysis.score}`}>
-        <ScoreTermList terms={analysis.scoreTerms} />
-        {renderItem('score')}
-      </ListSection>
+      <PanelCell>
+        <ListSection>{SIGN_ITEM_IDS.map(renderItem)}</ListSection>
+      </PanelCell>
+      <PanelCell>
+        <ListSection title={`Why the score ${context.isReplay ? 'was' : 'is'} ${analysis.score}`}>
+          <ScoreTermList terms={analysis.scoreTerms} />
+          {renderItem('score')}
+        </ListSection>
+      </PanelCell>
     </>
   );
 }

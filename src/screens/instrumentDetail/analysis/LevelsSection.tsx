@@ -99,7 +99,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
   },
-  distance: { minWidth: 52 },
+  // Fits "−10.00%", so the prices of the three rows line up.
+  distance: { minWidth: 51 },
 });

@@ -58,7 +58,10 @@ export function SummaryCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <PressableScale aria-label="Explain the score" onPress={onExplainScore}>
+        <PressableScale
+          aria-label={score === null ? 'Explain the score' : `Explain the score of ${score}`}
+          onPress={onExplainScore}
+        >
           <ScoreRing score={score} size={SCORE_RING_SIZE} strokeWidth={6}>
             <Text
               variant="numberTitle"
