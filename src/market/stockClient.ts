@@ -16,7 +16,7 @@ import type { StockSource } from './sources';
 /** Every service for US stocks lists this symbol. */
 const KEY_TEST_SYMBOL = 'AAPL';
 
-export interface StockClient extends SourceClient {
+interface StockClient extends SourceClient {
   /** Resolves when the service accepts `apiKey`; otherwise rejects with a `MarketError`. */
   testApiKey: (apiKey: string) => Promise<void>;
 }

@@ -2,7 +2,7 @@ import type { Services } from '../services';
 
 export type CacheServices = Pick<Services, 'storage' | 'logError'>;
 
-export interface CacheCodec<Value> {
+interface CacheCodec<Value> {
   encode: (value: Value) => unknown;
   /** Throws for invalid input. */
   decode: (json: unknown) => Value;
