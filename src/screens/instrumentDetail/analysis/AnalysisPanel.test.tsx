@@ -135,7 +135,7 @@ describe('replay', () => {
     await openReplay(109);
 
     expect(
-      screen.getByRole('button', { name: /^Last cross, Bearish, .* bars old$/ }),
+      screen.getByRole('button', { name: 'Last cross, Bearish, Gap −0.24% · 1 bar old' }),
     ).toBeOnTheScreen();
   });
 
