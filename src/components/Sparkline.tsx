@@ -65,6 +65,6 @@ export function Sparkline({ values, tone }: SparklineProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, maxWidth: MAX_WIDTH, height: HEIGHT },
+  container: { flex: 1, maxWidth: MAX_WIDTH, height: HEIGHT, marginLeft: 'auto' },
   svg: { position: 'absolute' },
 });

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
+import { SearchField } from '../../components/form/SearchField';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SegmentedControl, type Segment } from '../../components/SegmentedControl';
@@ -19,7 +20,6 @@ import { useStores } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
 import { AddFooter } from './AddFooter';
 import { CryptoSearch } from './CryptoSearch';
-import { QueryField } from './QueryField';
 import { StockLookup } from './StockLookup';
 import { usePairSearch } from './usePairSearch';
 import { useStockAccess } from './useStockAccess';
@@ -28,6 +28,11 @@ const KIND_SEGMENTS: readonly Segment<Instrument['kind']>[] = [
   { value: 'crypto', label: 'Crypto' },
   { value: 'stock', label: 'Stock' },
 ];
+
+const FIELD_PROPS = {
+  crypto: { label: 'Search pairs', placeholder: 'Bitcoin, ETH or SOL/USDT' },
+  stock: { label: 'Ticker', placeholder: 'Ticker, such as AAPL', autoCapitalize: 'characters' },
+} as const;
 
 const INVALID_TICKER_MESSAGE = 'Enter a ticker of up to 5 letters, such as AAPL or BRK.B.';
 
@@ -55,9 +60,10 @@ export function AddInstrumentScreen({ navigation }: StackScreenProps<'AddInstrum
       <View style={styles.controls}>
         <SegmentedControl segments={KIND_SEGMENTS} value={kind} onChange={setKind} />
         {(kind === 'crypto' || stockAccess === 'available') && (
-          <QueryField
-            kind={kind}
-            text={text}
+          <SearchField
+            {...FIELD_PROPS[kind]}
+            autoFocus
+            value={text}
             error={isTickerInvalid ? INVALID_TICKER_MESSAGE : null}
             onChangeText={setText}
           />

@@ -42,7 +42,7 @@ export function usePairSearch(
   const defaultSource = useSetting('defaultSource');
   // A choice applies only to the query for which it was made.
   const [choice, setChoice] = useState<{ query: string; pairId: string | null } | null>(null);
-  const [chosenSource, chooseSource] = useState(defaultSource);
+  const [chosenSource, setChosenSource] = useState(defaultSource);
 
   const index = useMemo(
     () => buildSearchIndex(lists.symbolsByExchange, COIN_NAMES),
@@ -66,6 +66,6 @@ export function usePairSearch(
     selectedPair,
     draft: selectedPair && createPairDraft(selectedPair, [chosenSource, defaultSource]),
     choosePair: (pairId) => setChoice({ query, pairId }),
-    chooseSource,
+    chooseSource: setChosenSource,
   };
 }

@@ -67,11 +67,12 @@ export function MarketCardBody({
 
 const styles = StyleSheet.create({
   card: { gap: 6, padding: spacing.md },
-  priceRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
+  // A long price beside a long symbol wraps, so that neither is truncated.
+  priceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   // The minimum widths of `identity` and `figures` align the sparklines of consecutive cards.
   identity: { minWidth: 148, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   names: { flexShrink: 1 },
-  figures: { minWidth: 100, maxWidth: '45%', alignItems: 'flex-end', gap: 3 },
+  figures: { minWidth: 100, marginLeft: 'auto', alignItems: 'flex-end', gap: 3 },
   // The padding clears the favourite button, which `MarketCard` draws over this corner.
   summaryRow: {
     minHeight: 22,

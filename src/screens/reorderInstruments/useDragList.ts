@@ -11,6 +11,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { SECOND_MS } from '../../engine/timeframe';
 import { getDropIndex, getScrollVelocity, moveId, ROW_HEIGHT } from './dragGeometry';
 
 interface ActiveDrag {
@@ -62,7 +63,7 @@ export function useDragList(storedIds: readonly string[]): {
     const drag = activeDrag.get();
     if (!drag || timeSincePreviousFrame === null) return;
     const velocity = getScrollVelocity(drag.viewportTop, viewportHeight.get());
-    const distance = (velocity * timeSincePreviousFrame) / 1000;
+    const distance = (velocity * timeSincePreviousFrame) / SECOND_MS;
     const maxOffset = Math.max(0, orderedIds.get().length * ROW_HEIGHT - viewportHeight.get());
     const nextOffset = clamp(scrollOffset.get() + distance, 0, maxOffset);
     if (nextOffset === scrollOffset.get()) return;
