@@ -46,6 +46,8 @@ export interface Detail extends DetailState {
   instrument: Instrument;
   availableTimeframes: readonly Timeframe[];
   selectedCandle: SelectedCandle | null;
+  /** True when the selected series has failed and has no cache. */
+  hasLoadFailed: boolean;
   /** Null sets the alert at the current price. */
   createAlert: (target: number | null) => void;
 }
@@ -74,11 +76,9 @@ function useAvailableTimeframes(
 }
 
 function useSelectedCandle(
-  instrumentId: string,
-  timeframe: Timeframe,
+  data: ChartData | null,
   crosshair: Crosshair | null,
 ): SelectedCandle | null {
-  const data = getChartData(useSeries(instrumentId, timeframe).series);
   const index = data && crosshair && findCandleIndex(data, crosshair.time);
   return useMemo(
     () =>
@@ -103,7 +103,9 @@ export function useDetail(instrument: Instrument, params: StackRoutes['Instrumen
 
   const availableTimeframes = useAvailableTimeframes(instrument, state.timeframe);
   const timeframe = availableTimeframes.includes(state.timeframe) ? state.timeframe : '1h';
-  const selectedCandle = useSelectedCandle(instrument.id, timeframe, state.crosshair);
+  const { series, errorKind } = useSeries(instrument.id, timeframe);
+  const hasLoadFailed = series === null && errorKind !== null;
+  const selectedCandle = useSelectedCandle(getChartData(series), state.crosshair);
   const createAlert = useQuickAlert(instrument.id);
   return {
     ...state,
@@ -112,6 +114,9 @@ export function useDetail(instrument: Instrument, params: StackRoutes['Instrumen
     timeframe,
     availableTimeframes,
     selectedCandle,
+    hasLoadFailed,
+    // The error and its actions need a layout that scrolls.
+    isFullScreen: state.isFullScreen && !hasLoadFailed,
     createAlert,
   };
 }

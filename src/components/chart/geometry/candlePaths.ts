@@ -50,21 +50,21 @@ export function buildCandlePaths({
   const { origin: xOrigin, step: xStep } = createXProjection(indexScale);
   const { origin: priceOrigin, step: priceStep } = createYProjection(priceScale);
   const { origin: volumeOrigin, step: volumeStep } = createYProjection(volumeScale);
-  const volumeBaseline = volumeOrigin | 0;
+  const volumeBaseline = Math.round(volumeOrigin);
   const { start, end } = getVisibleRange(indexScale, data.candles.length);
 
   for (let index = start; index < end; index++) {
     const candle = data.candles[index]!;
-    const openY = (priceOrigin + candle.open * priceStep) | 0;
-    const closeY = (priceOrigin + candle.close * priceStep) | 0;
-    const wickTop = (priceOrigin + candle.high * priceStep) | 0;
-    const wickBottom = (priceOrigin + candle.low * priceStep) | 0;
-    const volumeTop = (volumeOrigin + candle.volume * volumeStep) | 0;
+    const openY = Math.round(priceOrigin + candle.open * priceStep);
+    const closeY = Math.round(priceOrigin + candle.close * priceStep);
+    const wickTop = Math.round(priceOrigin + candle.high * priceStep);
+    const wickBottom = Math.round(priceOrigin + candle.low * priceStep);
+    const volumeTop = Math.round(volumeOrigin + candle.volume * volumeStep);
     const isFlat = Math.abs(closeY - openY) < MIN_BODY_HEIGHT_UNITS;
     const bodyStart = isFlat ? closeY - MIN_BODY_HEIGHT_UNITS / 2 : openY;
     const bodyEnd = isFlat ? closeY + MIN_BODY_HEIGHT_UNITS / 2 : closeY;
 
-    const moveToBar = `M${(xOrigin + index * xStep) | 0} `;
+    const moveToBar = `M${Math.round(xOrigin + index * xStep)} `;
     const segments = paths[getCandleDirection(candle)];
     segments.wicks += `${moveToBar}${wickTop}V${wickBottom}`;
     segments.bodies += `${moveToBar}${bodyStart}V${bodyEnd}`;

@@ -23,7 +23,9 @@ function formatPoints(
   const { origin: yOrigin, step: yStep } = createYProjection(valueScale);
   const points: string[] = [];
   for (let index = start; index < end; index++) {
-    points.push(`${(xOrigin + index * xStep) | 0} ${(yOrigin + series[index]! * yStep) | 0}`);
+    const x = Math.round(xOrigin + index * xStep);
+    const y = Math.round(yOrigin + series[index]! * yStep);
+    points.push(`${x} ${y}`);
   }
   return points;
 }

@@ -6,9 +6,9 @@ import type { ChartData } from './chartData';
 import { formatAxisPrice, LABEL_HEIGHT } from './chartLayout';
 import { getValueAtY, getValueY, type ValueScale } from './scales';
 
-const TARGET_TICK_SPACING = 46;
+const TARGET_TICK_SPACING = 38;
 const MIN_TICK_COUNT = 2;
-const MAX_TICK_COUNT = 8;
+const MAX_TICK_COUNT = 9;
 
 export interface AxisLabel {
   y: number;

@@ -39,11 +39,12 @@ test('of the alerts outside the pane, only the nearest on each side has a tag', 
   ]);
 });
 
-test('tags above the pane stack down from its top edge', () => {
-  const tags = getTags({ averagePrice: 800, alertTargets: [900] }).slice(1);
+test('tags above the pane stack down from its top edge, highest first', () => {
+  const tags = getTags({ livePrice: 700, averagePrice: 800, alertTargets: [900] });
 
   expect(tags).toMatchObject([
-    { kind: 'average', y: 9 },
-    { kind: 'alert', y: 28 },
+    { price: 900, y: 9 },
+    { price: 800, y: 28 },
+    { price: 700, y: 47 },
   ]);
 });

@@ -6,6 +6,8 @@ import { TAG_HEIGHT } from './chartLayout';
 import { getValueY, type VerticalBounds } from './scales';
 
 const STACKED_TAG_DISTANCE = TAG_HEIGHT + 1;
+/** The positions that a displaced tag tries, in tag distances towards its own price. */
+const STACK_STEPS = [1, 2, -1, -2];
 
 /** The prices that are drawn as horizontal lines with a tag on the axis. */
 export interface PriceLevels {
@@ -69,13 +71,15 @@ export function createLevelTags(frame: ChartFrame, levels: PriceLevels): PriceTa
   const alertTags = sort(new Set(alertTargets)).map((target) =>
     createPriceTag(frame, 'alert', target),
   );
-  return [
+  const tags = [
     createPriceTag(frame, lastPriceKind, livePrice ?? lastCandle.close),
     ...alertTags.filter(({ overflow }) => overflow === null),
     ...(averagePrice === null ? [] : [createPriceTag(frame, 'average', averagePrice)]),
     ...alertTags.filter(({ overflow }) => overflow === 'above').slice(0, 1),
     ...alertTags.filter(({ overflow }) => overflow === 'below').slice(-1),
   ];
+  // The farthest price outside the pane takes the edge, so that stacked tags stay in price order.
+  return sort(tags, ({ overflow, lineY, y }) => (overflow ? -Math.abs(lineY - y) : -Infinity));
 }
 
 /**
@@ -91,7 +95,7 @@ export function stackTags(tags: readonly PriceTag[], pane: VerticalBounds): Pric
     const neighbor = findOverlap(tag.y);
     const offset =
       neighbor && tag.price < neighbor.price ? STACKED_TAG_DISTANCE : -STACKED_TAG_DISTANCE;
-    const candidates = neighbor ? [neighbor.y + offset, neighbor.y - offset] : [tag.y];
+    const candidates = neighbor ? STACK_STEPS.map((step) => neighbor.y + step * offset) : [tag.y];
     const y = candidates.find(
       (candidate) => clampTagY(candidate, pane) === candidate && !findOverlap(candidate),
     );

@@ -2,20 +2,17 @@ import { PATH_UNITS_PER_DP } from './pathCommands';
 import { getBarX, getValueY, type IndexScale, type ValueScale } from './scales';
 
 /**
- * A scale in path units: the coordinate of `input` is `(origin + input * step) | 0`. The loops over
- * every visible bar write that out, because without a JIT function calls would take most of a frame.
+ * A scale in path units: the coordinate of `input` is `origin + input * step`. The loops over every
+ * visible bar apply it inline, because without a JIT calling the scales doubles a frame's time.
  */
 interface Projection {
   origin: number;
   step: number;
 }
 
-/** Turns the truncation of `| 0` into rounding, for coordinates inside the chart. */
-const ROUNDING_OFFSET = 0.5;
-
 export function createXProjection(scale: IndexScale): Projection {
   return {
-    origin: getBarX(scale, 0) * PATH_UNITS_PER_DP + ROUNDING_OFFSET,
+    origin: getBarX(scale, 0) * PATH_UNITS_PER_DP,
     step: scale.slotWidth * PATH_UNITS_PER_DP,
   };
 }
@@ -23,7 +20,7 @@ export function createXProjection(scale: IndexScale): Projection {
 export function createYProjection(scale: ValueScale): Projection {
   const { top, bottom, minValue, maxValue } = scale;
   return {
-    origin: getValueY(scale, 0) * PATH_UNITS_PER_DP + ROUNDING_OFFSET,
+    origin: getValueY(scale, 0) * PATH_UNITS_PER_DP,
     step: ((top - bottom) / (maxValue - minValue)) * PATH_UNITS_PER_DP,
   };
 }

@@ -62,6 +62,7 @@ export function DetailHeader({
   const { instrument, timeframe, crosshair, isFullScreen, actions, createAlert } = detail;
   const navigation = useNavigation();
   const caption = useCaption(detail, isScrolled);
+  const crosshairPrice = crosshair && detail.selectedCandle ? crosshair.price : null;
   return (
     <View style={styles.header}>
       <BackButton onPress={isFullScreen ? actions.toggleFullScreen : () => navigation.goBack()} />
@@ -75,7 +76,7 @@ export function DetailHeader({
           icon={BellPlus}
           label="Add price alert"
           variant="primary"
-          onPress={() => createAlert(crosshair?.price ?? null)}
+          onPress={() => createAlert(crosshairPrice)}
         />
       </View>
     </View>

@@ -2,7 +2,6 @@ import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { clampValue } from '../../../engine/numbers';
-import { useSeries } from '../../../state/hooks/useSeries';
 import { spacing } from '../../../theme/layout';
 import { ChartPanel } from '../chart/ChartPanel';
 import { ChartAnalysis } from '../ChartAnalysis';
@@ -19,8 +18,6 @@ const PRICE_HIDDEN_OFFSET = 36;
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
 export function PhoneLayout({ detail }: { detail: Detail }): ReactNode {
-  const { series, errorKind } = useSeries(detail.instrument.id, detail.timeframe);
-  const hasLoadFailed = series === null && errorKind !== null;
   const scrollViewRef = useRef<ScrollView>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const chartHeight = clampValue(
@@ -41,7 +38,7 @@ export function PhoneLayout({ detail }: { detail: Detail }): ReactNode {
         contentContainerStyle={styles.content}
       >
         <FiguresAndTabs detail={detail} />
-        {!hasLoadFailed && (
+        {!detail.hasLoadFailed && (
           <View style={{ height: chartHeight }}>
             <ChartPanel detail={detail} />
           </View>
