@@ -63,7 +63,7 @@ describe('a signal notification', () => {
       {
         identifier: 'signal:BTC/USDT:cross:1799481600000',
         title: 'BTC/USDT signal',
-        body: 'Tenkan crossed above Kijun on 4H. Price 65,000.00 at 00:00.',
+        body: 'Tenkan crossed above Kijun on 4H. Price 65,000.00 as of 00:00.',
         target: { instrumentId: 'BTC/USDT', timeframe: '4h', crosshairTime: getTimeAt(4) },
       },
     ]);
@@ -71,7 +71,7 @@ describe('a signal notification', () => {
 
   test('is shared by simultaneous crosses on two timeframes', () => {
     expect(buildNotifications({ signals: [{ ...signal, timeframe: '1d' }, signal] })).toMatchObject(
-      [{ body: 'Tenkan crossed above Kijun on 4H and 1D. Price 65,000.00 at 00:00.' }],
+      [{ body: 'Tenkan crossed above Kijun on 4H and 1D. Price 65,000.00 as of 00:00.' }],
     );
   });
 

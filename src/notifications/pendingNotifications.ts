@@ -55,7 +55,7 @@ function buildSignalNotification(
     ([detail, events]) => `${formatSignal({ kind, detail })} on ${formatTimeframes(events)}.`,
   );
   const priceText = formatPrice(price, locale, getLiveQuote(instrumentId)?.tickSize);
-  const closeSentence = `Price ${priceText} at ${formatTimestamp(candleTime, now, locale)}.`;
+  const closeSentence = `Price ${priceText} as of ${formatTimestamp(candleTime, now, locale)}.`;
   return {
     identifier: getSignalKey(mainSignal),
     title: `${instrumentId} signal`,

@@ -218,6 +218,18 @@ describe('the editor', () => {
     expect(screen.getByLabelText('Target price')).toHaveDisplayValue('66000');
   });
 
+  test('keeps the target while a new instrument is added', async () => {
+    await openNewAlertForm();
+    await typeText('Target price', '200');
+    await pressButton(/^Instrument/);
+    await pressButton('Add a new instrument');
+    await typeText('Search pairs', 'SOL/USDT');
+
+    await pressButton('Add SOL/USDT');
+
+    expect(screen.getByText('Alerts you once when SOL/USDT rises above 200.')).toBeOnTheScreen();
+  });
+
   test('closing with changes asks first', async () => {
     await openNewAlertForm();
 

@@ -9,32 +9,49 @@ import {
   type UserAction,
 } from '../../../test/support/alertSimulation';
 
-const THREE_DAYS_MINUTES = 3 * 24 * 60;
-
-const priceArbitrary = fc.integer({ min: 90, max: 110 });
+const DAY_MINUTES = 24 * 60;
 
 const minutesArbitrary = fc.oneof(
-  fc.integer({ min: 1, max: 10 }),
-  fc.integer({ min: 1, max: 180 }),
-  fc.integer({ min: 1, max: THREE_DAYS_MINUTES }),
+  fc.integer({ min: 1, max: 2 }),
+  fc.integer({ min: 3, max: 180 }),
+  fc.integer({ min: 181, max: DAY_MINUTES }),
+  fc.integer({ min: DAY_MINUTES, max: 3 * DAY_MINUTES }),
 );
 
-const userActionArbitrary = fc.record<UserAction>({
-  type: fc.constantFrom('add', 'add', 'add', 'edit', 'delete'),
-  direction: fc.constantFrom('above', 'below'),
-  target: priceArbitrary,
+const driftArbitrary = fc.record({
+  price: fc.integer({ min: 99, max: 101 }),
+  durationMinutes: minutesArbitrary,
 });
+
+const spikeArbitrary = fc.record({
+  price: fc.integer({ min: 80, max: 120 }),
+  durationMinutes: fc.constant(1),
+});
+
+/** A brief spike leaves one candle as the only evidence of a crossing, so a skipped candle shows. */
+const movesArbitrary = fc.oneof(
+  fc.array(driftArbitrary, { maxLength: 3 }),
+  fc.tuple(spikeArbitrary, driftArbitrary),
+  fc.tuple(driftArbitrary, spikeArbitrary, driftArbitrary),
+);
+
+const userActionArbitrary = fc
+  .record({
+    type: fc.constantFrom('add', 'add', 'add', 'edit', 'delete'),
+    target: fc.integer({ min: 90, max: 110 }),
+  })
+  .map((action): UserAction => ({ ...action, direction: action.target < 100 ? 'below' : 'above' }));
 
 function createRoundsArbitrary(faults: Round['faults']) {
   const roundArbitrary = fc.record<Round>({
     intervalMinutes: minutesArbitrary,
-    moves: fc.array(fc.record({ price: priceArbitrary, durationMinutes: minutesArbitrary })),
+    moves: movesArbitrary,
     isRestarted: fc.boolean(),
     isOverlapping: fc.boolean(),
     faults: fc.subarray(faults, { maxLength: 2 }),
     userAction: fc.option(userActionArbitrary),
   });
-  return fc.array(roundArbitrary, { minLength: 2, maxLength: 8 });
+  return fc.noBias(fc.array(roundArbitrary, { minLength: 4, maxLength: 8 }));
 }
 
 function assertProperty(faults: Round['faults'], checkResult: (result: AlertSimulation) => void) {

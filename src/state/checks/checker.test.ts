@@ -98,6 +98,18 @@ describe('price alerts', () => {
     expect(getNotificationTitles(services)).toEqual(['BTC/USDT above 64,000']);
   });
 
+  test('an alert that a wrong device clock armed in the future still triggers', async () => {
+    const armedAt = START_TIME + DAY_MS;
+    const services = createAlertServices([
+      buildAlert({ target: 64_000, armedAt, checkedThrough: armedAt }),
+    ]);
+
+    await runCheckAt(services, getTimeAt(9, 42));
+    await runCheckAt(services, getTimeAt(9, 43));
+
+    expect(getNotificationTitles(services)).toEqual(['BTC/USDT above 64,000']);
+  });
+
   test('an alert is armed in server time', async () => {
     const services = createAlertServices([]);
     const stores = await loadStores(services);
@@ -169,7 +181,7 @@ describe('signals', () => {
 
     expect(signals).toMatchObject([{ timeframe: '4h' }, { timeframe: '1d' }]);
     expect(services.notifier.notifications).toMatchObject([
-      { body: 'Closed above the cloud on 4H and 1D. Price 110.00 at 16:00.' },
+      { body: 'Closed above the cloud on 4H and 1D. Price 110.00 as of 16:00.' },
     ]);
   });
 

@@ -1,4 +1,5 @@
 import { getAlertCheckTimes } from '../../engine/alerts/alertCheck';
+import { correctFutureTimes } from '../../engine/alerts/futureTimes';
 import { getSignalScanTimes } from '../../engine/signals/signalScan';
 import { SECOND_MS } from '../../engine/timeframe';
 import { isRecent } from '../../market/isRecent';
@@ -48,7 +49,11 @@ async function executeRun(context: CheckContext): Promise<void> {
 
   const fetchedQuotes = await Promise.all([...quoteRequests.values()]);
   const hasReachedSource = fetchedQuotes.some((quote) => quote !== null);
-  if (hasReachedSource) await updateSettings(context, { lastCheckedAt: Date.now() });
+  if (!hasReachedSource) return;
+  await context.userData.updateData((data) =>
+    correctFutureTimes(data, context.clock.getServerTime()),
+  );
+  await updateSettings(context, { lastCheckedAt: Date.now() });
 }
 
 export function createChecker(dependencies: CheckDependencies): Checker {
