@@ -70,7 +70,9 @@ async function measureRecovery(device: SimulatedDevice) {
   stopWatching();
   const quoteEntries = [...stores.quotes.getState().values()];
   const seriesEntries = [...stores.series.getState().values()];
-  const missedAlerts = stores.userData.getData().alerts.filter(isMissedAlert);
+  const { alerts } = stores.userData.getData();
+  const missedAlerts = alerts.filter(isMissedAlert);
+  const futureAlerts = alerts.filter(({ armedAt }) => armedAt > getServerTime());
 
   services.appLifecycle.setForeground(false);
   await device.advanceTime(QUEUE_DRAIN_MS);
@@ -78,6 +80,7 @@ async function measureRecovery(device: SimulatedDevice) {
     livePriceCount: quoteEntries.filter((entry) => getPriceStatus(entry) === 'live').length,
     loadedSeriesCount: seriesEntries.filter(({ series, error }) => series && !error).length,
     missedAlerts,
+    futureAlerts,
     timerCount: vi.getTimerCount(),
     heapBytes: measureHeapBytes(),
   };

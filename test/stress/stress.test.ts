@@ -55,6 +55,10 @@ describe(`${hourCount} h of faults with 100 instruments, seed ${seed}`, () => {
       expect(report[checkpoint].missedAlerts).toEqual([]);
     });
 
+    test('no alert stays armed in the future by a wrong device clock', () => {
+      expect(report[checkpoint].futureAlerts).toEqual([]);
+    });
+
     test('no timer remains in the background', () => {
       expect(report[checkpoint].timerCount).toBe(0);
     });
