@@ -70,8 +70,10 @@ captureStates('Detail errors', async (page, captureState) => {
   await tapDevControls(page, 'Slow responses', 'Offline', 'Restore the sample');
   await openDetail(page, 'BTC/USDT');
   await captureState('detail-error');
+});
 
-  await tapDevControls(page, 'Offline', 'Binance', 'Delisted', 'Restore the sample');
+captureStates('Detail refusals', async (page, captureState) => {
+  await tapDevControls(page, 'Binance', 'Delisted', 'Restore the sample');
   await openDetail(page, 'BTC/USDT');
   await captureState('detail-not-trading');
 

@@ -7,6 +7,7 @@ import { useLocale } from '../../../components/LocaleProvider';
 import { Pill } from '../../../components/Pill';
 import { PressableScale } from '../../../components/PressableScale';
 import { Text } from '../../../components/Text';
+import { getLatestCandle } from '../../../engine/series';
 import type { Timeframe } from '../../../engine/timeframe';
 import { SHORT_HISTORY_TITLE } from '../../../format/headline';
 import { CLOUD_POSITION_LABELS, TIMEFRAME_LABELS } from '../../../format/labels';
@@ -34,18 +35,20 @@ const ChartCardHeader = memo(function ChartCardHeader({
   const locale = useLocale();
   const { series, analysis } = useSeries(instrumentId, timeframe);
   const position = analysis?.cloudPosition ?? null;
+  const isEmpty = series !== null && getLatestCandle(series) === null;
   return (
     <PressableScale
       role="tab"
       aria-label={describeTimeframe(timeframe, position)}
       aria-selected={isSelected}
+      disabled={isEmpty}
       onPress={() => onSelect(timeframe)}
       style={styles.header}
     >
       <Text variant="heading">{TIMEFRAME_LABELS[timeframe]}</Text>
       <CloudDot position={position} />
       <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.position}>
-        {position ? CLOUD_POSITION_LABELS[position] : series && SHORT_HISTORY_TITLE}
+        {position ? CLOUD_POSITION_LABELS[position] : series && !isEmpty && SHORT_HISTORY_TITLE}
       </Text>
       {analysis && (
         <>

@@ -10,18 +10,20 @@ import type { Detail } from '../useDetail';
 
 /** The legend and the full-screen button. */
 export function ChartToolbar({ detail }: { detail: Detail }): ReactNode {
-  const { layers, isFullScreen, actions } = detail;
+  const { layers, isFullScreen, hasLoadFailed, actions } = detail;
   return (
     <View style={styles.toolbar}>
       <ChartLegend layers={layers} onToggle={actions.toggleLayer} />
-      <IconButton
-        icon={isFullScreen ? Minimize2 : Maximize2}
-        iconSize={17}
-        label={isFullScreen ? 'Exit full screen' : 'Full screen'}
-        variant="plain"
-        color="textMuted"
-        onPress={actions.toggleFullScreen}
-      />
+      {!hasLoadFailed && (
+        <IconButton
+          icon={isFullScreen ? Minimize2 : Maximize2}
+          iconSize={17}
+          label={isFullScreen ? 'Exit full screen' : 'Full screen'}
+          variant="plain"
+          color="textMuted"
+          onPress={actions.toggleFullScreen}
+        />
+      )}
     </View>
   );
 }

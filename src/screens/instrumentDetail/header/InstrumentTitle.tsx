@@ -11,7 +11,7 @@ import type { Instrument } from '../../../engine/instrument';
 import type { Timeframe } from '../../../engine/timeframe';
 import { useSeries } from '../../../state/hooks/useSeries';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
-import { formatSourceTag } from '../../markets/cardText';
+import { formatSourceTag } from '../../../format/sourceTag';
 import { useSourcePicker } from './useSourcePicker';
 
 interface InstrumentTitleProps {
@@ -29,7 +29,7 @@ export const InstrumentTitle = memo(function InstrumentTitle({
 }: InstrumentTitleProps): ReactNode {
   const openSourcePicker = useSourcePicker(instrument);
   const { series } = useSeries(instrument.id, timeframe);
-  const sourceTag = formatSourceTag(instrument, { source: series?.source ?? null });
+  const sourceTag = formatSourceTag(instrument.primarySource, series?.source ?? null);
   const canChooseSource = instrument.kind === 'crypto';
 
   const content = (

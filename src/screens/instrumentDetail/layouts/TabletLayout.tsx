@@ -2,6 +2,9 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TIMEFRAMES } from '../../../engine/timeframe';
+import { useStoreSelector } from '../../../state/hooks/useStoreSelector';
+import { getSeriesEntry } from '../../../state/market/seriesEntry';
+import { useStores } from '../../../state/StoresProvider';
 import { spacing } from '../../../theme/layout';
 import { ChartCard } from '../chart/ChartCard';
 import { ChartToolbar } from '../chart/ChartToolbar';
@@ -15,9 +18,30 @@ const SIDE_COLUMN_WIDTH = 348;
 /** In a narrower window a side column would leave each chart under 300 dp, so it goes below. */
 const MIN_SIDE_COLUMN_WINDOW_WIDTH = 1000;
 
+function ChartGrid({ detail }: { detail: Detail }): ReactNode {
+  return (
+    <View style={styles.grid}>
+      {GRID_ROWS.map((timeframes, rowIndex) => (
+        <View key={rowIndex} style={styles.gridRow}>
+          {timeframes.map((timeframe) => (
+            <ChartCard key={timeframe} detail={detail} timeframe={timeframe} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function TabletLayout({ detail }: { detail: Detail }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
-  const hasSideColumn = useWindowDimensions().width >= MIN_SIDE_COLUMN_WINDOW_WIDTH;
+  const isWide = useWindowDimensions().width >= MIN_SIDE_COLUMN_WINDOW_WIDTH;
+  const hasAnySeries = useStoreSelector(useStores().series, (entries) =>
+    TIMEFRAMES.some((timeframe) => getSeriesEntry(entries, detail.instrument.id, timeframe).series),
+  );
+  // With nothing to draw, the error takes the whole screen.
+  const hasGrid = hasAnySeries || !detail.hasLoadFailed;
+  const hasSideColumn = hasGrid && isWide;
+
   return (
     <>
       <DetailHeader detail={detail}>
@@ -28,18 +52,10 @@ export function TabletLayout({ detail }: { detail: Detail }): ReactNode {
           {hasSideColumn && <ChartToolbar detail={detail} />}
         </View>
       </DetailHeader>
-      {!hasSideColumn && <ChartToolbar detail={detail} />}
+      {hasGrid && !isWide && <ChartToolbar detail={detail} />}
       <View style={[styles.body, { flexDirection: hasSideColumn ? 'row' : 'column' }]}>
-        <View style={styles.grid}>
-          {GRID_ROWS.map((timeframes, rowIndex) => (
-            <View key={rowIndex} style={styles.gridRow}>
-              {timeframes.map((timeframe) => (
-                <ChartCard key={timeframe} detail={detail} timeframe={timeframe} />
-              ))}
-            </View>
-          ))}
-        </View>
-        <View style={hasSideColumn ? styles.sideColumn : styles.bottomColumn}>
+        {hasGrid && <ChartGrid detail={detail} />}
+        <View style={hasSideColumn ? styles.sideColumn : styles.fullWidthColumn}>
           <ScrollView ref={scrollViewRef} contentContainerStyle={styles.analysis}>
             <ChartAnalysis detail={detail} scrollViewRef={scrollViewRef} />
           </ScrollView>
@@ -56,6 +72,6 @@ const styles = StyleSheet.create({
   grid: { flex: 2, gap: spacing.md, paddingBottom: spacing.md },
   gridRow: { flex: 1, flexDirection: 'row', gap: spacing.md },
   sideColumn: { width: SIDE_COLUMN_WIDTH },
-  bottomColumn: { flex: 1 },
+  fullWidthColumn: { flex: 1 },
   analysis: { flexGrow: 1, paddingBottom: spacing.md },
 });
