@@ -44,6 +44,7 @@ module.exports = defineConfig([
     rules: {
       'max-lines': ['error', 300],
       'no-empty': 'error',
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'no-nested-ternary': 'error',
       eqeqeq: ['error', 'always'],
     },

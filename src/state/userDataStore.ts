@@ -19,7 +19,7 @@ export interface LoadFailure {
 }
 
 /** `data` is empty unless `status` is `ready`. */
-export type UserDataState = { data: UserData } & (
+type UserDataState = { data: UserData } & (
   | { status: 'loading' }
   | { status: 'ready'; isFreshInstall: boolean }
   | { status: 'failed'; failure: LoadFailure }

@@ -1,6 +1,6 @@
-import { sum } from 'd3-array';
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
+import { sum } from 'd3-array';
 import { vi } from 'vitest';
 
 import { MINUTE_MS, TIMEFRAME_INTERVAL_MS, TIMEFRAMES } from '../../src/engine/timeframe';

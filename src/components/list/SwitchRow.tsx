@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { playHaptic } from '../../theme/haptics';
 import { Toggle } from '../Toggle';
 import { ListRow, type ListRowContent } from './ListRow';
-import { playHaptic } from '../../theme/haptics';
 
 interface SwitchRowProps extends ListRowContent {
   title: string;

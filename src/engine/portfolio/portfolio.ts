@@ -13,7 +13,7 @@ export interface Holding {
   valuation: Valuation | null;
 }
 
-export interface PositionRow extends Holding {
+interface PositionRow extends Holding {
   position: Position;
 }
 

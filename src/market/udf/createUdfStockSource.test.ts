@@ -1,5 +1,5 @@
-import { range } from 'd3-array';
 import { inspect } from 'node:util';
+import { range } from 'd3-array';
 import { describe, expect, test } from 'vitest';
 
 import { START_TIME } from '../../../test/fixtures/time';

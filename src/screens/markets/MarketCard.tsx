@@ -10,12 +10,13 @@ import { PressableScale } from '../../components/PressableScale';
 import { SwipeRow } from '../../components/SwipeRow';
 import type { Instrument } from '../../engine/instrument';
 import { SPARKLINE_TIMEFRAME } from '../../engine/sparkline';
+import { formatSourceTag } from '../../format/sourceTag';
 import { usePrice } from '../../state/hooks/usePrice';
 import { useSeries, useSeriesDemand, type SeriesView } from '../../state/hooks/useSeries';
 import { useSetting } from '../../state/hooks/useUserData';
 import { radius } from '../../theme/layout';
 import { describePrice } from '../shared/describePrice';
-import { formatCardLine, formatSourceTag } from './cardText';
+import { formatCardLine } from './cardText';
 import { MarketCardBody } from './MarketCardBody';
 import { useInstrumentActions, type InstrumentActions } from './useInstrumentActions';
 
@@ -46,7 +47,7 @@ function CardButton({ instrument, actions }: CardButtonProps): ReactNode {
   const priceView = usePrice(instrument.id);
   const seriesView = useVisibleSeries(instrument.id);
   const score = seriesView.analysis?.score ?? null;
-  const sourceTag = formatSourceTag(instrument, priceView);
+  const sourceTag = formatSourceTag(instrument.primarySource, priceView.source);
   const summaryLine = formatCardLine(instrument, priceView, seriesView);
   const labelPhrases = [
     instrument.displaySymbol,

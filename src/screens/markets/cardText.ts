@@ -4,19 +4,9 @@ import {
   formatSummaryLine,
   SHORT_HISTORY_TITLE,
 } from '../../format/headline';
-import { SOURCE_NAMES } from '../../format/labels';
 import { describeMarketError } from '../../market/describeMarketError';
 import type { PriceView } from '../../state/hooks/usePrice';
 import type { SeriesView } from '../../state/hooks/useSeries';
-
-/** Names the source of the price, and marks one that is not the instrument's primary. */
-export function formatSourceTag(
-  { primarySource }: Instrument,
-  { source }: Pick<PriceView, 'source'>,
-): string {
-  if (source === null || source === primarySource) return SOURCE_NAMES[primarySource];
-  return `${SOURCE_NAMES[source]} · fallback`;
-}
 
 /** Returns what the chart says, or why it says nothing. Returns null during the first load. */
 export function formatCardLine(

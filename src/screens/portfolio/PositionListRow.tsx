@@ -15,10 +15,10 @@ import type { StackNavigation } from '../../navigation/routes';
 import { deletePosition } from '../../state/actions/positionActions';
 import { usePrice } from '../../state/hooks/usePrice';
 import { useStores } from '../../state/StoresProvider';
-import { useDeleteConfirmation } from '../positionEditor/useDeleteConfirmation';
+import { PositionFigures } from '../shared/PositionFigures';
 import { useActionRunner } from '../shared/useActionRunner';
-import { PositionFigures } from './PositionFigures';
-import { useAmountOptions } from './useAmountOptions';
+import { useAmountOptions } from '../shared/useAmountOptions';
+import { usePositionDeleteConfirmation } from '../shared/usePositionDeleteConfirmation';
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'openChart', label: 'Open chart' },
@@ -69,7 +69,7 @@ export const PositionListRow = memo(function PositionListRow({
   const navigation = useNavigation<StackNavigation>();
   const stores = useStores();
   const runAction = useActionRunner();
-  const confirmDeletion = useDeleteConfirmation();
+  const confirmDeletion = usePositionDeleteConfirmation();
 
   function openChart(): void {
     navigation.navigate('InstrumentDetail', { instrumentId: instrument.id });

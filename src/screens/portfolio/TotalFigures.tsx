@@ -9,7 +9,7 @@ import { formatDayChange, formatValue, type FormattedChange } from '../../format
 import { TONES } from '../../theme/colors';
 import { radius, spacing } from '../../theme/layout';
 import { typography } from '../../theme/typography';
-import { useAmountOptions } from './useAmountOptions';
+import { useAmountOptions } from '../shared/useAmountOptions';
 import type { TotalView } from './useTotals';
 
 interface TotalFiguresProps {

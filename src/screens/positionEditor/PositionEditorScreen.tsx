@@ -13,9 +13,9 @@ import { deletePosition, savePosition } from '../../state/actions/positionAction
 import { useStores } from '../../state/StoresProvider';
 import { playHaptic } from '../../theme/haptics';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { usePositionDeleteConfirmation } from '../shared/usePositionDeleteConfirmation';
 import { useSubmission } from '../shared/useSubmission';
 import { PositionFields } from './PositionFields';
-import { useDeleteConfirmation } from './useDeleteConfirmation';
 import { usePositionForm } from './usePositionForm';
 
 export function PositionEditorScreen({
@@ -24,7 +24,7 @@ export function PositionEditorScreen({
 }: StackScreenProps<'PositionEditor'>): ReactNode {
   const stores = useStores();
   const showToast = useToast();
-  const confirmDeletion = useDeleteConfirmation();
+  const confirmDeletion = usePositionDeleteConfirmation();
   // Read once, so that the form does not change while it closes after a deletion.
   const [position] = useState(() =>
     params?.positionId ? findPosition(stores.userData.getData(), params.positionId) : null,

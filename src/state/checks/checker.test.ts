@@ -1,12 +1,12 @@
 import { describe, expect, test, vi } from 'vitest';
 
 import { createFakeServices, type FakeServices } from '../../../test/fakes/createFakeServices';
-import { buildCloudBreakCandles, buildWickCandles, getTimeAt } from '../../../test/fixtures/events';
 import {
   ANALYSIS_CASES,
   alignClosedCandles,
   createFlatCandles,
 } from '../../../test/fixtures/candles';
+import { buildCloudBreakCandles, buildWickCandles, getTimeAt } from '../../../test/fixtures/events';
 import { START_TIME } from '../../../test/fixtures/time';
 import { buildAlert, buildInstrument } from '../../../test/fixtures/userData';
 import {

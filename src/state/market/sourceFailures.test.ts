@@ -11,8 +11,8 @@ import {
 import { startLoopbackServer, type Reply } from '../../../test/loopback/loopbackServer';
 import { loadStores } from '../../../test/support/marketStores';
 import { EXCHANGE_IDS, type ExchangeId } from '../../engine/instrument';
-import type { MarketErrorKind } from '../../market/MarketError';
 import { createExchangeSources } from '../../market/exchanges/createExchangeSources';
+import type { MarketErrorKind } from '../../market/MarketError';
 import { PRIORITY } from '../../market/requestQueue';
 import { REQUEST_TIMEOUT_MS } from '../../market/sources';
 import { getQuoteEntry } from './quoteEntry';

@@ -6,9 +6,9 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/list/ListRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { WrappingRow } from '../../../components/WrappingRow';
 import type { AnalysisItem } from '../../../format/analysisItems';
 import { spacing } from '../../../theme/layout';
-import { WrappingRow } from './WrappingRow';
 
 /** One element for every render, so that dragging the crosshair does not re-render its SVG. */
 const CHEVRON = <Icon glyph={ChevronRight} size={18} color="textMuted" />;

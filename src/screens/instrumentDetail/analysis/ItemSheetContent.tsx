@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { Explanation } from '../../../components/explanations/Explanation';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { WrappingRow } from '../../../components/WrappingRow';
 import { PIVOT_RADIUS } from '../../../engine/analysis/divergence';
 import type { Candle } from '../../../engine/candle';
 import { formatAnalysisItem, type AnalysisItemId } from '../../../format/analysisItems';
@@ -15,7 +16,6 @@ import { formatCandleTime } from '../../../format/time';
 import { radius, spacing } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useAnalysisView, type AnalysisSelection, type AnalysisView } from './useAnalysisView';
-import { WrappingRow } from './WrappingRow';
 
 /**
  * Returns the candle on which the item's event happened. For a divergence it is the candle that

@@ -7,12 +7,12 @@ import { IconButton } from '../../../components/IconButton';
 import { ListSection } from '../../../components/list/ListSection';
 import { useLocale } from '../../../components/LocaleProvider';
 import { Text } from '../../../components/Text';
+import { WrappingRow } from '../../../components/WrappingRow';
 import type { AnalysisResult } from '../../../engine/analysis/analyzeCandles';
 import { formatLevels, type Level } from '../../../format/levels';
 import { usePrice } from '../../../state/hooks/usePrice';
 import { useUserData } from '../../../state/hooks/useUserData';
 import { spacing } from '../../../theme/layout';
-import { WrappingRow } from './WrappingRow';
 
 interface LevelRowProps {
   level: Level;

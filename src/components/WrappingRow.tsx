@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../theme/layout';
+import { spacing } from '../theme/layout';
 
 /** Places two children at opposite ends of one line, or on two lines when they do not fit. */
 export function WrappingRow({ children }: PropsWithChildren): ReactNode {

@@ -7,7 +7,7 @@ import { formatPositionDeletion } from '../../format/portfolio';
 import { useStores } from '../../state/StoresProvider';
 
 /** Returns a function that asks whether to delete a position. */
-export function useDeleteConfirmation(): (position: Position) => Promise<boolean> {
+export function usePositionDeleteConfirmation(): (position: Position) => Promise<boolean> {
   const { userData } = useStores();
   const locale = useLocale();
   const requestConfirmation = useConfirmation();

@@ -7,6 +7,7 @@ import { Pill } from '../../components/Pill';
 import { PriceStatusPill } from '../../components/PriceStatusPill';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { WrappingRow } from '../../components/WrappingRow';
 import type { PositionEntry } from '../../engine/portfolio/currencyGroups';
 import type { Valuation } from '../../engine/portfolio/valuation';
 import type { PriceStatus } from '../../engine/quote';
@@ -18,7 +19,6 @@ import {
 } from '../../format/valuation';
 import { TONES } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
-import { WrappingRow } from '../instrumentDetail/analysis/WrappingRow';
 
 interface PositionFiguresProps extends PositionEntry {
   valuation: Valuation | null;
