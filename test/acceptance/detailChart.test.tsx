@@ -29,10 +29,15 @@ import {
   TABLET_WINDOW,
 } from '../support/renderApp';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  selectionAsync: jest.fn(async () => undefined),
-}));
+// One mock counts the ticks of both platforms.
+jest.mock('expo-haptics', () => {
+  const playTick = jest.fn(async () => undefined);
+  return {
+    ...jest.requireActual('expo-haptics'),
+    selectionAsync: playTick,
+    performAndroidHapticsAsync: playTick,
+  };
+});
 
 /** On the candle of Jan 8, 09:00. The plot is 325 dp wide, and a candle takes about 4.5 dp. */
 const HOLD_POINT = { x: 100, y: 100 };
