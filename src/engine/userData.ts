@@ -83,6 +83,7 @@ export interface Settings {
   /** Device time of the last check of alerts and signals that reached a source. */
   lastCheckedAt: number | null;
   hideAmounts: boolean;
+  chartHintDismissed: boolean;
   widgetFilter: AssetFilter;
   /** Null selects the platform's default, so a backup does not carry iOS's default to Android. */
   widgetShowAmounts: boolean | null;
@@ -116,6 +117,7 @@ export const EMPTY_USER_DATA: UserData = {
     lastBackgroundRun: null,
     lastCheckedAt: null,
     hideAmounts: false,
+    chartHintDismissed: false,
     widgetFilter: 'all',
     widgetShowAmounts: null,
   },

@@ -111,6 +111,7 @@ const settingsSchema = z.object({
   lastBackgroundRun: timeSchema.nullable(),
   lastCheckedAt: timeSchema.nullable(),
   hideAmounts: z.boolean(),
+  chartHintDismissed: z.boolean(),
   widgetFilter: z.enum(ASSET_FILTERS),
   widgetShowAmounts: z.boolean().nullable(),
 });
