@@ -1,5 +1,5 @@
 import type Star from 'lucide-react-native/icons/star';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorName } from '../theme/colors';
 import { ICON_STROKE_WIDTH } from '../theme/layout';
@@ -15,7 +15,12 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ glyph: Glyph, size = 20, color = 'text', isFilled }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Glyph,
+  size = 20,
+  color = 'text',
+  isFilled,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Glyph
@@ -27,4 +32,4 @@ export function Icon({ glyph: Glyph, size = 20, color = 'text', isFilled }: Icon
       style={{ flexShrink: 0 }}
     />
   );
-}
+});
