@@ -17,7 +17,7 @@ export type MarketErrorKind =
 
 interface MarketErrorOptions {
   cause?: unknown;
-  /** How long the source asks to receive no request. A manual retry does not shorten it. */
+  /** For `rate_limit`: how long the source asks to receive no request. */
   retryAfterMs?: number;
 }
 

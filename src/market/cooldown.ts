@@ -17,7 +17,7 @@ const COOLDOWN_RULES: Partial<Record<MarketErrorKind, CooldownRule>> = {
   invalid_key: { durationMs: 5 * MINUTE_MS, failureThreshold: 5 },
 };
 
-/** Decides when the app skips a failing source. A pause that the source demands is a `SourcePause`. */
+/** Decides when the app skips a failing source. A rate limit starts a `SourcePause` instead. */
 interface Cooldown {
   /** Returns the error that started the current cooldown, or null outside a cooldown. */
   getActiveError: () => MarketError | null;

@@ -12,7 +12,7 @@ import { MarketError } from './MarketError';
 import { createRequestQueue, PRIORITY } from './requestQueue';
 import type { ServerClock } from './serverClock';
 import {
-  assertKeepsHistory,
+  assertPlausibleCandles,
   requestCandles,
   type SeriesRequest,
   type SourceClient,
@@ -103,7 +103,7 @@ export function createExchangeClient({
         return source.fetchCandles(symbol, timeframe, { signal, serverTime, candleCount });
       },
     });
-    assertKeepsHistory(exchangeId, response, cachedSeries);
+    assertPlausibleCandles(exchangeId, response, cachedSeries);
     const isIncremental = countCandlesToFetch(ownSeries, response.serverTime) < MAX_CANDLE_COUNT;
     const cachedCandles = ownSeries && isIncremental ? ownSeries.closedCandles : [];
     return buildSeries({ timeframe, source: exchangeId, cachedCandles, response });

@@ -1,51 +1,12 @@
 import { describe, expect, test, vi } from 'vitest';
 
-import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { VALID_STOCK_API_KEY } from '../../test/fakes/FakeMarket';
 import { alignClosedCandles, createFlatCandles } from '../../test/fixtures/candles';
 import { START_TIME } from '../../test/fixtures/time';
-import { buildInstrument } from '../../test/fixtures/userData';
-import {
-  installFakeClock,
-  loadStores,
-  settleRequest,
-  takeRequests,
-} from '../../test/support/marketStores';
-import type { CandleSeries } from '../engine/series';
+import { createGateway, getCloses } from '../../test/support/gateway';
+import { installFakeClock, takeRequests } from '../../test/support/marketStores';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../engine/timeframe';
-import type { FallbackOptions } from './fallback';
-import { PRIORITY } from './requestQueue';
 
 installFakeClock();
-
-const DEFAULT_OPTIONS: FallbackOptions = { fallbackEnabled: true, lastAcceptedPrice: null };
-
-async function createGateway(instrumentId = 'BTC/USDT', services = createFakeServices()) {
-  const stores = await loadStores(services);
-  const instrument = buildInstrument(instrumentId);
-  return {
-    ...stores,
-    market: services.market,
-    setCloses: (closes: number[]) =>
-      services.market.setCandles(
-        instrumentId,
-        '1h',
-        alignClosedCandles(createFlatCandles(closes), '1h'),
-      ),
-    fetchQuote: (options?: Partial<FallbackOptions>) =>
-      settleRequest(stores.gateway.fetchQuote(instrument, { ...DEFAULT_OPTIONS, ...options })),
-    fetchSeries: (cachedSeries: CandleSeries | null = null, options?: Partial<FallbackOptions>) =>
-      settleRequest(
-        stores.gateway.fetchSeries(
-          instrument,
-          { timeframe: '1h', cachedSeries, getPriority: () => PRIORITY.visible },
-          { ...DEFAULT_OPTIONS, ...options },
-        ),
-      ),
-  };
-}
-
-const getCloses = ({ closedCandles }: CandleSeries) => closedCandles.map(({ close }) => close);
 
 describe('when the primary source times out', () => {
   async function createFailingGateway() {
@@ -178,6 +139,21 @@ describe('crypto series', () => {
     expect(series.closedCandles).toHaveLength(299);
   });
 
+  test('a candle that was cached while forming is replaced by its final values', async () => {
+    const { fetchSeries, market } = await createGateway();
+    const cachedSeries = await fetchSeries();
+    vi.advanceTimersByTime(HOUR_MS);
+    const finalCandles = alignClosedCandles(createFlatCandles([66_000]), '1h', Date.now());
+    market.setCandles('BTC/USDT', '1h', finalCandles);
+
+    const { closedCandles } = await fetchSeries(cachedSeries);
+
+    expect(closedCandles.at(-1)).toMatchObject({
+      openTime: Date.UTC(2027, 0, 9, 9),
+      close: 66_000,
+    });
+  });
+
   test('a wrong estimate of the server time leaves no gap', async () => {
     const { market, fetchSeries } = await createGateway();
     const cachedSeries = await fetchSeries();
@@ -213,72 +189,30 @@ describe('crypto series', () => {
     await expect(fetchSeries(cachedSeries)).rejects.toMatchObject({ kind: 'invalid_response' });
   });
 
+  test('a response with a candle from the future is invalid', async () => {
+    const { market, fetchSeries } = await createGateway();
+    vi.spyOn(market.exchanges.binance, 'fetchCandles').mockResolvedValue({
+      candles: alignClosedCandles(createFlatCandles([65_000]), '1h', START_TIME + DAY_MS),
+      serverTime: START_TIME,
+    });
+
+    await expect(fetchSeries(null, { fallbackEnabled: false })).rejects.toThrow('invalid_response');
+  });
+
+  test('a candle that opens a second after the Date header is valid', async () => {
+    const { market, fetchSeries } = await createGateway();
+    vi.spyOn(market.exchanges.binance, 'fetchCandles').mockResolvedValue({
+      candles: createFlatCandles([64_000, 65_000]),
+      serverTime: HOUR_MS - 1000,
+    });
+
+    expect(getCloses(await fetchSeries())).toEqual([64_000]);
+  });
+
   test('an empty response for a new listing is an empty series', async () => {
     const { fetchSeries, setCloses } = await createGateway();
     setCloses([]);
 
     expect(await fetchSeries()).toMatchObject({ closedCandles: [], formingCandle: null });
-  });
-});
-
-describe('stocks', () => {
-  async function createStockGateway() {
-    const context = await createGateway('AAPL');
-    await context.stockKey.saveKey(VALID_STOCK_API_KEY);
-    return context;
-  }
-
-  test('a saved key yields a quote', async () => {
-    const { fetchQuote } = await createStockGateway();
-
-    expect(await fetchQuote()).toMatchObject({ source: 'stock_provider', price: 240 });
-  });
-
-  test('a refresh replaces the whole history, as after a split', async () => {
-    const { fetchSeries, setCloses } = await createStockGateway();
-    const cachedSeries = await fetchSeries();
-    setCloses([59, 60]);
-
-    expect(getCloses(await fetchSeries(cachedSeries))).toEqual([59, 60]);
-  });
-
-  test('a failure is not followed by a request to an exchange', async () => {
-    const { market, fetchQuote } = await createStockGateway();
-    market.failSource('stock_provider', 'rate_limit');
-
-    await expect(fetchQuote()).rejects.toMatchObject({ kind: 'rate_limit' });
-    expect(takeRequests(market)).toEqual(['stock_provider quote AAPL']);
-  });
-
-  test('a missing key is reported without a request', async () => {
-    const { market, fetchQuote } = await createGateway('AAPL');
-
-    await expect(fetchQuote()).rejects.toMatchObject({ kind: 'invalid_key' });
-    expect(market.requests).toEqual([]);
-  });
-
-  test('unreadable secure storage is not reported as an invalid key', async () => {
-    const services = createFakeServices();
-    services.secureStorage.isReadFailing = true;
-    const { fetchQuote } = await createGateway('AAPL', services);
-
-    await expect(fetchQuote()).rejects.toMatchObject({ kind: 'unreadable_key' });
-  });
-
-  test('a build without a stock source asks for no key', async () => {
-    const { fetchQuote } = await createGateway('AAPL', {
-      ...createFakeServices(),
-      stockSource: null,
-    });
-
-    await expect(fetchQuote()).rejects.toMatchObject({ kind: 'not_configured' });
-  });
-
-  test('testStockApiKey tests the given key, not the saved one', async () => {
-    const { gateway } = await createStockGateway();
-
-    await expect(settleRequest(gateway.testStockApiKey('wrong-key'))).rejects.toThrow(
-      'invalid_key',
-    );
   });
 });

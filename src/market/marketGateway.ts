@@ -25,7 +25,7 @@ export interface MarketGateway {
   ) => Promise<CandleSeries>;
   getSymbols: (exchangeId: ExchangeId) => Promise<SymbolIndex>;
   testStockApiKey: (apiKey: string) => Promise<void>;
-  /** Ends every cooldown. A pause that a source demanded, such as a rate limit, continues. */
+  /** Ends every cooldown. The pause after a rate limit continues. */
   endCooldowns: () => void;
 }
 

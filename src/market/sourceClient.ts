@@ -51,13 +51,21 @@ export async function requestCandles({
   return clockErrorMs > MAX_CLOCK_ERROR_MS ? (await sendRequest()).response : response;
 }
 
-/** An empty response is valid for a new listing, but never replaces cached candles. */
-export function assertKeepsHistory(
+/**
+ * Rejects a response that would corrupt the cache: an empty one, which is valid only for a new
+ * listing, or one with a candle that has not opened yet.
+ */
+export function assertPlausibleCandles(
   source: SourceId,
-  { candles }: CandleResponse,
+  { candles, serverTime }: CandleResponse,
   cachedSeries: CandleSeries | null,
 ): void {
-  if (candles.length === 0 && cachedSeries?.closedCandles.length) {
-    throw new MarketError('invalid_response', source, 'response has no candles, but the cache has');
+  const lastCandle = candles.at(-1);
+  if (!lastCandle && cachedSeries?.closedCandles.length) {
+    throw new MarketError('invalid_response', source, 'candles is empty, but cachedSeries is not');
+  }
+  if (lastCandle && lastCandle.openTime > serverTime + MAX_CLOCK_ERROR_MS) {
+    const detail = `openTime=${lastCandle.openTime} is after serverTime=${serverTime}`;
+    throw new MarketError('invalid_response', source, detail);
   }
 }

@@ -8,7 +8,6 @@ const RECOVERY_DURATION_MS = 10 * MINUTE_MS;
 const MAX_CLOCK_DRIFT_MS = SECOND_MS;
 
 interface StoredPause {
-  kind: 'rate_limit' | 'region_block';
   /** Device time. */
   savedAt: number;
   remainingMs: number;
@@ -21,13 +20,13 @@ export interface PauseCache {
 }
 
 /**
- * A period without requests that the source itself demands. Ignoring it leads to a ban, so it
+ * The period without requests that follows a rate limit. Ignoring it leads to a ban, so it
  * outlasts a manual retry, a change of the device clock and a restart.
  */
 interface SourcePause {
   /** Continues the pause of the previous process. */
   loadPause: () => Promise<void>;
-  /** Returns the cause of the current pause, or null outside a pause. */
+  /** Returns a `rate_limit` error during a pause, and null otherwise. */
   getActiveError: () => MarketError | null;
   /** True until 10 minutes after a pause. */
   isRecovering: () => boolean;
@@ -35,14 +34,13 @@ interface SourcePause {
 }
 
 export function createSourcePause(source: SourceId, cache: PauseCache): SourcePause {
-  let kind: StoredPause['kind'] = 'rate_limit';
   let monotonicEndTime = -Infinity;
   let savedDeviceEndTime = 0;
 
   const getRemainingMs = (): number => monotonicEndTime - performance.now();
 
   function savePause(): void {
-    const pause = { kind, savedAt: Date.now(), remainingMs: getRemainingMs() };
+    const pause = { savedAt: Date.now(), remainingMs: getRemainingMs() };
     savedDeviceEndTime = pause.savedAt + pause.remainingMs;
     void cache.write(pause);
   }
@@ -51,7 +49,6 @@ export function createSourcePause(source: SourceId, cache: PauseCache): SourcePa
     const pause = await cache.read();
     if (!pause) return;
     const elapsedMs = Math.max(0, Date.now() - pause.savedAt);
-    kind = pause.kind;
     monotonicEndTime = performance.now() + pause.remainingMs - elapsedMs;
     savedDeviceEndTime = pause.savedAt + pause.remainingMs;
   }
@@ -61,14 +58,13 @@ export function createSourcePause(source: SourceId, cache: PauseCache): SourcePa
     if (remainingMs <= 0) return null;
     // Only the device clock spans a restart, so the stored pause follows a change of that clock.
     if (Math.abs(Date.now() + remainingMs - savedDeviceEndTime) > MAX_CLOCK_DRIFT_MS) savePause();
-    return new MarketError(kind, source, `requests are paused, remainingMs=${remainingMs}`);
+    return new MarketError('rate_limit', source, `requests are paused, remainingMs=${remainingMs}`);
   }
 
   function recordFailure(error: MarketError): void {
-    if (error.kind !== 'rate_limit' && error.retryAfterMs === null) return;
+    if (error.kind !== 'rate_limit') return;
     const durationMs = error.retryAfterMs ?? DEFAULT_PAUSE_MS;
     if (durationMs <= getRemainingMs()) return;
-    kind = error.kind === 'region_block' ? 'region_block' : 'rate_limit';
     monotonicEndTime = performance.now() + durationMs;
     savePause();
   }

@@ -5,7 +5,7 @@ import { MarketError } from './MarketError';
 import { createRequestQueue, PRIORITY } from './requestQueue';
 import type { ServerClock } from './serverClock';
 import {
-  assertKeepsHistory,
+  assertPlausibleCandles,
   requestCandles,
   type SeriesRequest,
   type SourceClient,
@@ -27,6 +27,11 @@ interface StockClientOptions {
   readApiKey: () => Promise<string | null>;
   pauseCache: PauseCache;
   clock: ServerClock;
+}
+
+/** US stocks are quoted in cents, and below 1 USD in hundredths of a cent. */
+function getTickSize(price: number): number {
+  return price < 1 ? 0.0001 : 0.01;
 }
 
 export function createStockClient({
@@ -64,7 +69,7 @@ export function createStockClient({
     return {
       price,
       changePct,
-      tickSize: null,
+      tickSize: getTickSize(price),
       source: STOCK_SOURCE_ID,
       serverTime,
       fetchedAt: Date.now(),
@@ -82,7 +87,7 @@ export function createStockClient({
       send: (signal, serverTime) =>
         getSource().fetchCandles(base, timeframe, { apiKey, signal, serverTime }),
     });
-    assertKeepsHistory(STOCK_SOURCE_ID, response, cachedSeries);
+    assertPlausibleCandles(STOCK_SOURCE_ID, response, cachedSeries);
     return buildSeries({ timeframe, source: STOCK_SOURCE_ID, cachedCandles: [], response });
   }
 

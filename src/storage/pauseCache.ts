@@ -6,7 +6,6 @@ import { getPauseCacheKey } from './keys';
 import { timeSchema } from './userDataSchema';
 
 const storedPauseSchema = z.object({
-  kind: z.enum(['rate_limit', 'region_block']),
   savedAt: timeSchema,
   remainingMs: z.number().finite(),
 });

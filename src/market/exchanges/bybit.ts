@@ -29,8 +29,9 @@ const statusSchema = z.object({ retCode: z.number(), retMsg: z.string().catch(''
 function findProtocolError({ status, text, json }: HttpResponse): ProtocolError | null {
   if (status === 403) {
     // 403 is a region block or an address ban. The region block's body is not valid JSON.
-    const kind = /country/i.test(text) ? 'region_block' : 'rate_limit';
-    return { kind, detail: 'status=403', retryAfterMs: BAN_DURATION_MS };
+    return /country/i.test(text)
+      ? { kind: 'region_block', detail: 'status=403' }
+      : { kind: 'rate_limit', detail: 'status=403', retryAfterMs: BAN_DURATION_MS };
   }
   const body = statusSchema.safeParse(json).data;
   if (!body || body.retCode === 0) return null;

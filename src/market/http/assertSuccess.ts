@@ -6,7 +6,7 @@ import type { HttpResponse } from './httpClient';
 export interface ProtocolError {
   kind: MarketErrorKind;
   detail: string;
-  /** The pause that the source documents for this error. */
+  /** The pause that the source documents for this rate limit. */
   retryAfterMs?: number;
 }
 
@@ -39,9 +39,8 @@ export function assertSuccess(
     ? statusError
     : (protocolError ?? statusError);
   if (error) {
-    const headerPauseMs = error.kind === 'rate_limit' ? response.retryAfterMs : null;
     throw new MarketError(error.kind, source, error.detail, {
-      retryAfterMs: headerPauseMs ?? error.retryAfterMs,
+      retryAfterMs: response.retryAfterMs ?? error.retryAfterMs,
     });
   }
   if (response.json === undefined) {

@@ -40,8 +40,9 @@ export function parseBody<Output>(schema: JsonSchema<Output>, json: unknown): Ou
 
 /** A few invalid rows are skipped. A majority means that the format is not the expected one. */
 export function assertMostRowsValid(validCount: number, rowCount: number): void {
-  if (validCount * 2 < rowCount)
+  if (validCount * 2 < rowCount) {
     throw new Error(`only ${validCount} of ${rowCount} rows are valid`);
+  }
 }
 
 /** Returns the valid candles, oldest first, with unique open times. */
