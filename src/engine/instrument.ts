@@ -8,6 +8,8 @@ export type SourceId = (typeof SOURCE_IDS)[number];
 
 export const MAX_INSTRUMENT_COUNT = 100;
 
+const COMMON_QUOTE_CURRENCIES = ['USDT', 'USD', 'USDC', 'EUR', 'GBP', 'BTC', 'ETH'];
+
 export interface Pair {
   base: string;
   quote: string;
@@ -47,6 +49,12 @@ export type AssetFilter = (typeof ASSET_FILTERS)[number];
 
 export function getPairId({ base, quote }: Pair): string {
   return `${base}/${quote}`;
+}
+
+/** Orders the pairs of one coin. A lower rank is listed first; uncommon currencies share the last. */
+export function getCurrencyRank(quoteCurrency: string): number {
+  const index = COMMON_QUOTE_CURRENCIES.indexOf(quoteCurrency);
+  return index === -1 ? COMMON_QUOTE_CURRENCIES.length : index;
 }
 
 export function getInstrumentId(draft: InstrumentDraft): string {

@@ -23,9 +23,9 @@ function buildHourlySeries(response, overrides = {}) {
 
 const getCloses = (candles) => candles.map(({ close }) => close);
 const candles = createFlatCandles([10, 11, 12, 13]);
-const seriesWithFormingCandle = buildHourlySeries({ candles, serverTime: 3.5 * HOUR_MS });
-const closedSeries = buildHourlySeries({ candles, serverTime: 6.5 * HOUR_MS });
-const emptySeries = buildHourlySeries({ candles: [], serverTime: HOUR_MS });
+const buildFormingSeries = () => buildHourlySeries({ candles, serverTime: 3.5 * HOUR_MS });
+const buildClosedSeries = () => buildHourlySeries({ candles, serverTime: 6.5 * HOUR_MS });
+const buildEmptySeries = () => buildHourlySeries({ candles: [], serverTime: HOUR_MS });
 
 describe('buildSeries', () => {
   test('a candle whose close time has not passed is not closed', () => {
@@ -109,38 +109,42 @@ describe('buildSeries', () => {
 
 describe('getLatestCandle', () => {
   test('it prefers the forming candle', () => {
-    expect(getLatestCandle(seriesWithFormingCandle)?.close).toBe(13);
+    expect(getLatestCandle(buildFormingSeries())?.close).toBe(13);
   });
 
   test('it is the last closed candle while none is forming', () => {
-    expect(getLatestCandle(closedSeries)?.close).toBe(13);
+    expect(getLatestCandle(buildClosedSeries())?.close).toBe(13);
   });
 
   test('an empty series has none', () => {
-    expect(getLatestCandle(emptySeries)).toBeNull();
+    expect(getLatestCandle(buildEmptySeries())).toBeNull();
   });
 });
 
 describe('getNextFetchTime', () => {
   test('it is 5 s after the forming candle closes', () => {
-    expect(getNextFetchTime(seriesWithFormingCandle)).toBe(4 * HOUR_MS + 5000);
+    expect(getNextFetchTime(buildFormingSeries())).toBe(4 * HOUR_MS + 5000);
   });
 
   test('without a forming candle it is 5 s after the next full interval', () => {
-    expect(getNextFetchTime(closedSeries)).toBe(7 * HOUR_MS + 5000);
+    expect(getNextFetchTime(buildClosedSeries())).toBe(7 * HOUR_MS + 5000);
   });
 });
 
 describe('countCandlesToFetch', () => {
-  test.each([null, emptySeries])('without closed candles it asks for 300', (series) => {
-    expect(countCandlesToFetch(series, HOUR_MS)).toBe(300);
+  test('without a series it asks for 300', () => {
+    expect(countCandlesToFetch(null, HOUR_MS)).toBe(300);
+  });
+
+  test('without closed candles it asks for 300', () => {
+    expect(countCandlesToFetch(buildEmptySeries(), HOUR_MS)).toBe(300);
   });
 
   test('it covers the missed intervals and overlaps the cache', () => {
-    expect(countCandlesToFetch(seriesWithFormingCandle, 5.5 * HOUR_MS)).toBe(5);
+    expect(countCandlesToFetch(buildFormingSeries(), 5.5 * HOUR_MS)).toBe(5);
   });
 
   test('it never exceeds 300', () => {
-    expect(countCandlesToFetch(seriesWithFormingCandle, 1000 * HOUR_MS)).toBe(300);
+    expect(countCandlesToFetch(buildFormingSeries(), 1000 * HOUR_MS)).toBe(300);
   });
 });

@@ -1,15 +1,12 @@
 import { ascending } from 'd3-array';
 
-import { EXCHANGE_IDS, type ExchangeId, type Pair } from './instrument';
+import { EXCHANGE_IDS, getCurrencyRank, type ExchangeId, type Pair } from './instrument';
 
 export const MAX_SEARCH_RESULT_COUNT = 20;
 const SUGGESTION_COUNT = 8;
 
 /** These have no trend to analyse, so they are never suggested. */
 const STABLECOINS = ['USDT', 'USDC', 'DAI', 'FDUSD', 'PYUSD'];
-
-/** A coin's pairs are listed in this order, before those in any other quote currency. */
-const COMMON_QUOTES = ['USDT', 'USD', 'EUR', 'USDC', 'GBP', 'BTC', 'ETH'];
 
 /** Whitespace, zero-width characters and the punctuation that people type in or around a pair. */
 const SEPARATOR_PATTERN = /[\s\u200B-\u200F/\\\-–—_:.,$]+/;
@@ -81,7 +78,6 @@ export function buildSearchIndex(
     const knownCoin = knownCoins.get(pair.base);
     const baseKey = splitWords(pair.base).join('');
     const nameKey = knownCoin?.key ?? baseKey;
-    const quoteIndex = COMMON_QUOTES.indexOf(pair.quote);
     return {
       pair,
       baseKey,
@@ -89,7 +85,7 @@ export function buildSearchIndex(
       pairKey: baseKey + pair.quote,
       namedPairKey: nameKey + pair.quote,
       coinRank: knownCoin?.rank ?? knownCoins.size,
-      quoteRank: quoteIndex === -1 ? COMMON_QUOTES.length : quoteIndex,
+      quoteRank: getCurrencyRank(pair.quote),
     };
   });
   return entries.sort(compareEntries);

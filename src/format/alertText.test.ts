@@ -14,17 +14,7 @@ import {
   formatCheckStatus,
   formatSignal,
   formatTargetDistance,
-  roundTarget,
 } from './alertText';
-
-test.each([
-  [97_912.34567, 0.01, 97_912.35],
-  [2.3456789, null, 2.34568],
-  [0.000005474321, 0.00000001, 0.00000547],
-  [0.00000000038, 0.00000001, 0.00000000038],
-])('a target of %d with a tick size of %s is rounded to %d', (target, tickSize, expectedTarget) => {
-  expect(roundTarget(target, tickSize)).toBe(expectedTarget);
-});
 
 test('a title shows every digit of the target in the separators of the device', () => {
   const alert = buildAlert({ direction: 'below', target: 1234.5678 });

@@ -17,13 +17,6 @@ import { formatExactNumber, formatPercent, formatPrice } from './numbers';
 import { formatList } from './text';
 import { formatDate, formatTimestamp } from './time';
 
-/** Numbers in this format can be parsed by `Number`. */
-const PLAIN_LOCALE: Locale = {
-  decimalSeparator: '.',
-  groupingSeparator: '',
-  uses24HourClock: true,
-};
-
 const MOVE_PHRASES: Record<AlertDirection, string> = { above: 'rises above', below: 'falls below' };
 
 const SIGNAL_PHRASES: Record<SignalKind, Record<TrendDirection, string>> = {
@@ -31,11 +24,6 @@ const SIGNAL_PHRASES: Record<SignalKind, Record<TrendDirection, string>> = {
   divergence: { bull: 'Bullish RSI divergence', bear: 'Bearish RSI divergence' },
   cloud_break: { bull: 'Closed above the cloud', bear: 'Closed below the cloud' },
 };
-
-/** Rounds a calculated target to the digits that `formatPrice` shows. */
-export function roundTarget(target: number, tickSize: number | null): number {
-  return Number(formatPrice(target, PLAIN_LOCALE, tickSize));
-}
 
 /** Returns "BTC/USDT above 97,900". */
 export function formatAlertTitle(

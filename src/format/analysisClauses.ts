@@ -105,5 +105,5 @@ export function describeCloudTwist(
   context: WordingContext,
 ): string | null {
   if (!cloudTwist) return null;
-  return `the cloud ahead ${getTense(context).turns} ${TREND_ADJECTIVES[cloudTwist.color]}`;
+  return `the cloud ahead ${getTense(context).turns} ${TREND_ADJECTIVES[cloudTwist]}`;
 }

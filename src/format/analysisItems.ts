@@ -72,7 +72,7 @@ function formatCloudItem({ cloudPosition, cloudColor, cloudTwist }: AnalysisResu
     value: `Price ${cloudPosition}`,
     tone: STATE_TONES[cloudPosition],
     detail: cloudTwist
-      ? `Turning ${TREND_ADJECTIVES[cloudTwist.color]}`
+      ? `Turning ${TREND_ADJECTIVES[cloudTwist]}`
       : `${capitalizeText(TREND_ADJECTIVES[cloudColor])} cloud`,
   };
 }

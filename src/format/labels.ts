@@ -53,3 +53,9 @@ export const PRICE_PROBLEM_LABELS: Record<Exclude<PriceStatus, 'live' | 'loading
   not_trading: 'Not trading',
   key_needed: 'key needed',
 };
+
+/** Names the source that supplied the data, and marks one that is not the primary. */
+export function formatSourceTag(primarySource: SourceId, usedSource: SourceId | null): string {
+  if (usedSource === null || usedSource === primarySource) return SOURCE_NAMES[primarySource];
+  return `${SOURCE_NAMES[usedSource]} · fallback`;
+}

@@ -1,8 +1,7 @@
 import type { AnalysisResult } from '../engine/analysis/analyzeCandles';
 import { calculateChangePct } from '../engine/numbers';
-import { roundTarget } from './alertText';
 import type { Locale } from './locale';
-import { formatPercent, formatPrice } from './numbers';
+import { formatPercent, formatPrice, roundPrice } from './numbers';
 
 export interface Level {
   name: string;
@@ -26,7 +25,7 @@ export function formatLevels(
   locale: Locale,
 ): Level[] {
   function formatLevel(name: string, calculatedPrice: number): Level {
-    const price = roundTarget(calculatedPrice, tickSize);
+    const price = roundPrice(calculatedPrice, tickSize);
     return {
       name,
       price,

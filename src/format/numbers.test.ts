@@ -10,6 +10,7 @@ import {
   formatPercent,
   formatPrice,
   getChangeTone,
+  roundPrice,
 } from './numbers';
 
 describe('formatPrice', () => {
@@ -40,6 +41,15 @@ describe('formatPrice', () => {
   test.each([null, NaN, Infinity])('%s is a dash', (price) => {
     expect(formatPrice(price, locale)).toBe('—');
   });
+});
+
+test.each([
+  [97_912.34567, 0.01, 97_912.35],
+  [2.3456789, null, 2.34568],
+  [0.000005474321, 0.00000001, 0.00000547],
+  [0.00000000038, 0.00000001, 0.00000000038],
+])('a price of %d with a tick size of %s is rounded to %d', (price, tickSize, expected) => {
+  expect(roundPrice(price, tickSize)).toBe(expected);
 });
 
 describe('formatAmount', () => {

@@ -18,6 +18,13 @@ const COMPACT_UNITS = [
   { size: 1e3, suffix: 'K' },
 ];
 
+/** Numbers in this format can be parsed by `Number`. */
+const PLAIN_LOCALE: Locale = {
+  decimalSeparator: '.',
+  groupingSeparator: '',
+  uses24HourClock: true,
+};
+
 interface NumberOptions {
   maxDecimals: number;
   /** Trailing zeros are removed down to this count. Defaults to `maxDecimals`. */
@@ -81,6 +88,11 @@ export function formatPrice(
   }
   const maxDecimals = Math.max(2, countSignificantDecimals(price, PRICE_SIGNIFICANT_DIGITS));
   return formatNumber(price, locale, { minDecimals: 2, maxDecimals });
+}
+
+/** Rounds a calculated price to the digits that `formatPrice` shows. */
+export function roundPrice(price: number, tickSize: number | null): number {
+  return Number(formatPrice(price, PLAIN_LOCALE, tickSize));
 }
 
 /** Shows every digit of a value that the user entered, such as a quantity or a target. */

@@ -7,10 +7,10 @@ import { formatCount } from './text';
 import {
   formatDayChange,
   formatPnl,
+  formatPrecisePnl,
   formatQuantityAtPrice,
   formatValue,
   type AmountOptions,
-  type FormattedChange,
 } from './valuation';
 
 const SPOKEN_PRICE_STATUSES: Record<PriceStatus, string> = {
@@ -21,14 +21,6 @@ const SPOKEN_PRICE_STATUSES: Record<PriceStatus, string> = {
 
 function joinPhrases(phrases: readonly string[]): string {
   return phrases.filter((phrase) => phrase !== '').join(', ');
-}
-
-/** `formatPnl` with 2 decimals in the percentage, for a total or a preview. */
-export function formatPrecisePnl(
-  valuation: Valuation | null,
-  options: AmountOptions,
-): FormattedChange {
-  return formatPnl(valuation, options, 2);
 }
 
 export function formatExcludedNote(excludedCount: number): string {

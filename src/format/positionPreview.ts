@@ -3,8 +3,12 @@ import { calculateCost, type Lot } from '../engine/portfolio/lot';
 import { calculateValuation } from '../engine/portfolio/valuation';
 import type { Locale } from './locale';
 import { formatAmount, MISSING_VALUE } from './numbers';
-import { formatPrecisePnl } from './portfolio';
-import { formatQuantityAtPrice, MISSING_CHANGE, type FormattedChange } from './valuation';
+import {
+  formatPrecisePnl,
+  formatQuantityAtPrice,
+  MISSING_CHANGE,
+  type FormattedChange,
+} from './valuation';
 
 interface PositionPreview {
   holding: string;

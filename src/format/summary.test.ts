@@ -164,20 +164,21 @@ describe('a replay', () => {
 });
 
 describe('at every bar of the analysis cases', () => {
-  const summaries = ANALYSIS_CASES.flatMap(({ candles }) =>
-    candles.slice(78).map((formingCandle, index) =>
-      getSentences(analyzeCandles(candles.slice(0, 78 + index))!, {
-        livePrice: formingCandle.close,
-        cloudPositions: { '5m': 'below', '4h': 'inside', '1d': 'above' },
-      }),
-    ),
-  );
+  const formatAllSummaries = () =>
+    ANALYSIS_CASES.flatMap(({ candles }) =>
+      candles.slice(78).map((formingCandle, index) =>
+        getSentences(analyzeCandles(candles.slice(0, 78 + index))!, {
+          livePrice: formingCandle.close,
+          cloudPositions: { '5m': 'below', '4h': 'inside', '1d': 'above' },
+        }),
+      ),
+    );
 
   test('a summary has at most five sentences', () => {
-    expect(Math.max(...summaries.map((sentences) => sentences.length))).toBe(5);
+    expect(Math.max(...formatAllSummaries().map((sentences) => sentences.length))).toBe(5);
   });
 
   test('a summary never says buy, sell or will', () => {
-    expect(summaries.flat().join(' ')).not.toMatch(/\b(buy|sell|will)/i);
+    expect(formatAllSummaries().flat().join(' ')).not.toMatch(/\b(buy|sell|will)/i);
   });
 });

@@ -70,6 +70,14 @@ export function formatPnl(
   return formatChange(valuation.pnl, percentText, options);
 }
 
+/** `formatPnl` with 2 decimals in the percentage, for a total or a preview. */
+export function formatPrecisePnl(
+  valuation: Valuation | null,
+  options: AmountOptions,
+): FormattedChange {
+  return formatPnl(valuation, options, 2);
+}
+
 /** Like `formatPnl`, for the 24 h change: "+928.32 · +1.29%". */
 export function formatDayChange(
   valuation: Valuation | null,

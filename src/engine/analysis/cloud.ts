@@ -4,12 +4,6 @@ import type { TrendDirection } from '../userData';
 
 export type CloudPosition = 'above' | 'inside' | 'below';
 
-/** A colour change in the projected cloud that lasts to the end of the projection. */
-export interface CloudTwist {
-  color: TrendDirection;
-  barsAhead: number;
-}
-
 /** A price on an edge of the cloud is inside it. */
 export function getCloudPosition(price: number, spanA: number, spanB: number): CloudPosition {
   if (compareValues(price, Math.max(spanA, spanB)) > 0) return 'above';
@@ -20,15 +14,15 @@ export function getCloudColor(spanA: number, spanB: number): TrendDirection {
   return compareValues(spanA, spanB) >= 0 ? 'bull' : 'bear';
 }
 
-/** Both spans must have a value at `currentIndex`. */
+/**
+ * Returns the colour at the end of the projected cloud, or null when that is the current colour.
+ * Both spans must have a value at `currentIndex`.
+ */
 export function findCloudTwist(
   { spanA, spanB }: Ichimoku,
   currentIndex: number,
-): CloudTwist | null {
-  const getColorAt = (index: number): TrendDirection => getCloudColor(spanA[index]!, spanB[index]!);
-  let twistIndex = spanA.length - 1;
-  const color = getColorAt(twistIndex);
-  if (color === getColorAt(currentIndex)) return null;
-  while (getColorAt(twistIndex - 1) === color) twistIndex--;
-  return { color, barsAhead: twistIndex - currentIndex };
+): TrendDirection | null {
+  const currentColor = getCloudColor(spanA[currentIndex]!, spanB[currentIndex]!);
+  const projectedColor = getCloudColor(spanA.at(-1)!, spanB.at(-1)!);
+  return projectedColor === currentColor ? null : projectedColor;
 }

@@ -64,9 +64,10 @@ test('a watched pair keeps its own source', () => {
 });
 
 test('common currencies come first, and the others alphabetically', () => {
-  const bybit = buildSymbolIndex('BTC/TRY', 'BTC/GBP', 'BTC/AUD', 'BTC/EUR', 'BTC/USDC', 'BTC/USD');
+  const quotes = ['TRY', 'ETH', 'BTC', 'GBP', 'AUD', 'EUR', 'USDC', 'USD'];
+  const bybit = buildSymbolIndex(...quotes.map((quote) => `SOL/${quote}`));
 
-  const pairs = listCurrencyPairs(SELECTED_PAIR, [], { bybit });
+  const pairs = listCurrencyPairs({ ...SELECTED_PAIR, base: 'SOL' }, [], { bybit });
 
-  expect(pairs.map(({ quote }) => quote).join(' ')).toBe('USDT USD USDC EUR GBP AUD TRY');
+  expect(pairs.map(({ quote }) => quote).join(' ')).toBe('USDT USD USDC EUR GBP BTC ETH AUD TRY');
 });

@@ -2,22 +2,15 @@ import { groups, sort } from 'd3-array';
 
 import {
   EXCHANGE_IDS,
+  getCurrencyRank,
   type ExchangeId,
   type InstrumentDraft,
   type MarketSymbol,
 } from '../instrument';
 
-/** Listed first, in this order. The others follow alphabetically. */
-const COMMON_CURRENCIES = ['USDT', 'USD', 'USDC', 'EUR', 'GBP'];
-
 export type PairDraft = Extract<InstrumentDraft, { kind: 'crypto' }>;
 
 type SymbolsByExchange = Partial<Record<ExchangeId, ReadonlyMap<string, MarketSymbol>>>;
-
-function getCurrencyRank(currency: string): number {
-  const index = COMMON_CURRENCIES.indexOf(currency);
-  return index === -1 ? COMMON_CURRENCIES.length : index;
-}
 
 function findListedPairs(
   { base, primarySource }: PairDraft,

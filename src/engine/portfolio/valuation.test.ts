@@ -35,8 +35,8 @@ describe('calculateValuation', () => {
 });
 
 describe('sumValuations', () => {
-  const gain = calculateValuation({ quantity: 1, avgPrice: 100 }, { price: 400, changePct: 100 });
-  const loss = calculateValuation({ quantity: 1, avgPrice: 150 }, { price: 100, changePct: -50 });
+  const gain = { cost: 100, value: 400, pnl: 300, pnlPct: 300, dayChange: 200, dayChangePct: 100 };
+  const loss = { cost: 150, value: 100, pnl: -50, pnlPct: -33, dayChange: -100, dayChangePct: -50 };
 
   test('derives the percentages from the summed amounts', () => {
     expect(sumValuations([gain, loss])).toEqual({

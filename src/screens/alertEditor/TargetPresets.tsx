@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { useLocale } from '../../components/LocaleProvider';
-import { roundTarget } from '../../format/alertText';
-import { formatDecimalInput, formatPercent } from '../../format/numbers';
+import { formatDecimalInput, formatPercent, roundPrice } from '../../format/numbers';
 import { spacing } from '../../theme/layout';
 
 const PRESET_PERCENTS = [-10, -5, 5, 10];
@@ -20,7 +19,7 @@ export function TargetPresets({ price, tickSize, onSelect }: TargetPresetsProps)
   const locale = useLocale();
 
   function selectPreset(percent: number): void {
-    const target = roundTarget(price * (1 + percent / 100), tickSize);
+    const target = roundPrice(price * (1 + percent / 100), tickSize);
     onSelect(formatDecimalInput(target, locale));
   }
 

@@ -10,7 +10,7 @@ import { PressableScale } from '../../components/PressableScale';
 import { SwipeRow } from '../../components/SwipeRow';
 import type { Instrument } from '../../engine/instrument';
 import { SPARKLINE_TIMEFRAME } from '../../engine/sparkline';
-import { formatSourceTag } from '../../format/sourceTag';
+import { formatSourceTag } from '../../format/labels';
 import { usePrice } from '../../state/hooks/usePrice';
 import { useSeries, useSeriesDemand, type SeriesView } from '../../state/hooks/useSeries';
 import { useSetting } from '../../state/hooks/useUserData';

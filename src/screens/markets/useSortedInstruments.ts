@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Instrument } from '../../engine/instrument';
-import { sortByValues } from '../../engine/marketSort';
+import { sortByValues } from '../../engine/sortByValues';
 import { useStoreSelector } from '../../state/hooks/useStoreSelector';
 import { useSetting } from '../../state/hooks/useUserData';
 import { getQuoteEntry } from '../../state/market/quoteEntry';

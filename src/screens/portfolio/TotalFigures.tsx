@@ -4,8 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../components/Pill';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { describeTotal, formatPrecisePnl } from '../../format/portfolio';
-import { formatDayChange, formatValue, type FormattedChange } from '../../format/valuation';
+import { describeTotal } from '../../format/portfolio';
+import {
+  formatDayChange,
+  formatPrecisePnl,
+  formatValue,
+  type FormattedChange,
+} from '../../format/valuation';
 import { TONES } from '../../theme/colors';
 import { radius, spacing } from '../../theme/layout';
 import { typography } from '../../theme/typography';

@@ -8,7 +8,8 @@ import {
   getAlertDirection,
   type AlertDraft,
 } from '../../engine/alerts/alertEdits';
-import { formatAlertTitle, roundTarget } from '../../format/alertText';
+import { formatAlertTitle } from '../../format/alertText';
+import { roundPrice } from '../../format/numbers';
 import type { StackNavigation } from '../../navigation/routes';
 import { addAlert, deleteAlert } from '../../state/actions/alertActions';
 import { getLiveQuote } from '../../state/checks/liveQuote';
@@ -58,7 +59,7 @@ export function useQuickAlert(instrumentId: string): (target: number | null) => 
     (requestedTarget) => {
       const tickSize = quotes.getQuote(instrumentId)?.tickSize ?? null;
       const roundedTarget =
-        requestedTarget === null ? undefined : roundTarget(requestedTarget, tickSize);
+        requestedTarget === null ? undefined : roundPrice(requestedTarget, tickSize);
       const liveQuote = getLiveQuote(quotes, instrumentId);
       if (!liveQuote) {
         navigation.navigate('AlertEditor', { instrumentId, target: roundedTarget });

@@ -9,7 +9,7 @@ import { SymbolText } from '../../../components/SymbolText';
 import { Text } from '../../../components/Text';
 import type { Instrument } from '../../../engine/instrument';
 import type { Timeframe } from '../../../engine/timeframe';
-import { formatSourceTag } from '../../../format/sourceTag';
+import { formatSourceTag } from '../../../format/labels';
 import { useSeries } from '../../../state/hooks/useSeries';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { useSourcePicker } from './useSourcePicker';

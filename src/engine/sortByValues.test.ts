@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { sortByValues } from './marketSort';
+import { sortByValues } from './sortByValues';
 
 test('the item with the highest value comes first', () => {
   expect(sortByValues(['BTC', 'ETH', 'SOL'], [-2, 10, 9])).toEqual(['ETH', 'SOL', 'BTC']);
