@@ -7,4 +7,6 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   ios: { supportsTablet: true },
+  web: { favicon: `../${expo.icon}` },
+  web: { favicon: '../assets/icons/icon.png' },
 };
