@@ -8,5 +8,4 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   ios: { supportsTablet: true },
   web: { favicon: `../${expo.icon}` },
-  web: { favicon: '../assets/icons/icon.png' },
 };
