@@ -63,8 +63,11 @@ describe('parseDocument', () => {
     [['instruments', 0, 'id'], { instruments: [{ ...bitcoin, base: 'ETH' }] }],
     [['instruments', 0, 'primarySource'], { instruments: [{ ...bitcoin, primarySource: 'ftx' }] }],
     [['alerts', 0, 'target'], { alerts: [buildAlert({ target: 0 })] }],
+    [['alerts', 0, 'target'], { alerts: [buildAlert({ target: 1.1e15 })] }],
     [['alerts', 0, 'armedAt'], { alerts: [buildAlert({ armedAt: 1e16 })] }],
     [['positions', 0, 'quantity'], { positions: [buildPosition({ quantity: -1 })] }],
+    [['positions', 0, 'quantity'], { positions: [buildPosition({ quantity: 1e308 })] }],
+    [['positions', 0, 'avgPrice'], { positions: [buildPosition({ avgPrice: 9e-19 })] }],
     [['positions', 0, 'broker'], { positions: [buildPosition({ broker: 'x'.repeat(41) })] }],
     [['positions', 0, 'note'], { positions: [buildPosition({ note: 'x'.repeat(201) })] }],
     [

@@ -17,12 +17,14 @@ import {
   TREND_DIRECTIONS,
   type UserData,
 } from '../engine/userData';
+import { MAX_ENTERED_VALUE, MIN_ENTERED_VALUE } from '../format/decimalField';
 
 /** The largest time that `Date` can represent. */
 const MAX_TIME = 8.64e15;
 
 export const timeSchema = z.number().min(0).max(MAX_TIME);
 export const positiveNumberSchema = z.number().positive().finite();
+const enteredNumberSchema = z.number().min(MIN_ENTERED_VALUE).max(MAX_ENTERED_VALUE);
 const identifierSchema = z.string().min(1).max(100);
 
 const instrumentFields = {
@@ -57,7 +59,7 @@ const alertSchema = z.object({
   id: identifierSchema,
   instrumentId: identifierSchema,
   direction: z.enum(ALERT_DIRECTIONS),
-  target: positiveNumberSchema,
+  target: enteredNumberSchema,
   state: z.enum(ALERT_STATES),
   createdAt: timeSchema,
   armedAt: timeSchema,
@@ -89,8 +91,8 @@ const signalCursorSchema = z.object({
 const positionSchema = z.object({
   id: identifierSchema,
   instrumentId: identifierSchema,
-  quantity: positiveNumberSchema,
-  avgPrice: positiveNumberSchema,
+  quantity: enteredNumberSchema,
+  avgPrice: enteredNumberSchema,
   broker: z.string().max(MAX_BROKER_LENGTH),
   currency: identifierSchema,
   note: z.string().max(MAX_NOTE_LENGTH),
