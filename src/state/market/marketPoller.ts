@@ -1,5 +1,3 @@
-import { index } from 'd3-array';
-
 import type { Instrument } from '../../engine/instrument';
 import { MINUTE_MS, SECOND_MS, type Timeframe } from '../../engine/timeframe';
 import type { UserData } from '../../engine/userData';
@@ -47,8 +45,8 @@ export function createMarketPoller(options: MarketPollerOptions): MarketPoller {
   const demands = new Set<SeriesDemand>();
 
   function getInstruments({ instrumentIds }: SeriesDemand): Instrument[] {
-    const instrumentsById = index(userData.getData().instruments, ({ id }) => id);
-    return instrumentIds.flatMap((id) => instrumentsById.get(id) ?? []);
+    const demandedIds = new Set(instrumentIds);
+    return userData.getData().instruments.filter(({ id }) => demandedIds.has(id));
   }
 
   async function refreshDemand(

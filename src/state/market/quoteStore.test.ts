@@ -2,7 +2,7 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { alignClosedCandles, createFlatCandles } from '../../../test/fixtures/candles';
-import { buildInstrument } from '../../../test/fixtures/userData';
+import { buildInstrument, buildInstruments } from '../../../test/fixtures/userData';
 import {
   drainQueues,
   installFakeClock,
@@ -88,6 +88,17 @@ test('a second refresh joins the pending one', async () => {
   await refreshPrice();
 
   expect(takeRequests(market)).toEqual(['binance tickers']);
+});
+
+test('the 20 prices of one response notify a subscriber once', async () => {
+  const instruments = buildInstruments(20);
+  const { quotes } = await loadStores(createFakeServices({ instruments }));
+  const listener = vi.fn();
+  quotes.subscribe(listener);
+
+  await settleRequest(quotes.refreshQuotes(instruments));
+
+  expect(listener).toHaveBeenCalledOnce();
 });
 
 test('a failed refresh resolves to null, not to the cached quote', async () => {

@@ -2,7 +2,8 @@ import type { Instrument } from '../../engine/instrument';
 import { isQuoteExpired, type Quote } from '../../engine/quote';
 import { toMarketError } from '../../market/MarketError';
 import { createQuoteCache } from '../../storage/quoteCache';
-import { createStore, type ReadableStore } from '../store';
+import { createMapStore } from '../mapStore';
+import type { ReadableStore } from '../store';
 import { isInstrumentCurrent, type MarketContext } from './marketContext';
 import { getQuoteEntry, type QuoteEntries, type QuoteEntry } from './quoteEntry';
 import { addRollingChange, fetchReferenceSeries, loadReferenceSeries } from './rollingChange';
@@ -36,29 +37,23 @@ function isOutOfOrder(quote: Quote, previous: Quote | null): boolean {
 
 export function createQuoteStore(context: MarketContext, series: SeriesStore): QuoteStore {
   const { services, clock, gateway, userData } = context;
-  const { getState, setState, subscribe } = createStore<QuoteEntries>(new Map());
+  const { getState, subscribe, liveEntries, setEntry, deleteEntry } = createMapStore<QuoteEntry>();
   const cache = createQuoteCache(services);
   const pendingRequests = new Map<string, Promise<Quote | null>>();
 
-  const getEntry = (instrumentId: string): QuoteEntry => getQuoteEntry(getState(), instrumentId);
-
-  function setEntry(instrumentId: string, entry: QuoteEntry): void {
-    setState(new Map(getState()).set(instrumentId, entry));
-  }
+  const getEntry = (instrumentId: string): QuoteEntry => getQuoteEntry(liveEntries, instrumentId);
 
   async function loadCache(): Promise<void> {
     const stored = await cache.read();
     if (!stored) return;
     clock.setServerTime(Date.now() + stored.clockOffsetMs);
-    const entries = stored.quotes.map(({ instrumentId, quote }): [string, QuoteEntry] => [
-      instrumentId,
-      { quote, error: null, isStale: isQuoteExpired(quote, Date.now()) },
-    ]);
-    setState(new Map(entries));
+    for (const { instrumentId, quote } of stored.quotes) {
+      setEntry(instrumentId, { quote, error: null, isStale: isQuoteExpired(quote, Date.now()) });
+    }
   }
 
   function saveCache(): Promise<void> {
-    const quotes = [...getState()].flatMap(([instrumentId, { quote }]) =>
+    const quotes = [...liveEntries].flatMap(([instrumentId, { quote }]) =>
       quote ? [{ instrumentId, quote }] : [],
     );
     return cache.write({ clockOffsetMs: clock.getServerTime() - Date.now(), quotes });
@@ -114,20 +109,17 @@ export function createQuoteStore(context: MarketContext, series: SeriesStore): Q
   }
 
   function markExpiredQuotes(): void {
-    const expiredEntries = [...getState()]
-      .filter(([, { quote, isStale }]) => !isStale && quote && isQuoteExpired(quote, Date.now()))
-      .map(([instrumentId, entry]): [string, QuoteEntry] => [
-        instrumentId,
-        { ...entry, isStale: true },
-      ]);
-    if (expiredEntries.length > 0) setState(new Map([...getState(), ...expiredEntries]));
+    for (const [instrumentId, entry] of liveEntries) {
+      if (entry.quote && !entry.isStale && isQuoteExpired(entry.quote, Date.now())) {
+        setEntry(instrumentId, { ...entry, isStale: true });
+      }
+    }
   }
 
   async function pruneQuotes(instrumentIds: readonly string[]): Promise<void> {
-    const retainedEntries = [...getState()].filter(([id]) => instrumentIds.includes(id));
-    if (retainedEntries.length === getState().size) return;
-    setState(new Map(retainedEntries));
-    await saveCache();
+    const unusedIds = [...liveEntries.keys()].filter((id) => !instrumentIds.includes(id));
+    for (const instrumentId of unusedIds) deleteEntry(instrumentId);
+    if (unusedIds.length > 0) await saveCache();
   }
 
   return {

@@ -5,7 +5,8 @@ import { findInstrument } from '../../engine/watchlist';
 import { toMarketError } from '../../market/MarketError';
 import type { Priority } from '../../market/requestQueue';
 import { createSeriesCache, pruneSeriesCaches } from '../../storage/seriesCache';
-import { createStore, type ReadableStore } from '../store';
+import { createMapStore } from '../mapStore';
+import type { ReadableStore } from '../store';
 import { isInstrumentCurrent, type MarketContext } from './marketContext';
 import { getSeriesEntry, getSeriesKey, type SeriesEntries, type SeriesEntry } from './seriesEntry';
 import { isSeriesDue, type SeriesAttempt } from './seriesSchedule';
@@ -38,17 +39,13 @@ interface PendingRequest {
 
 export function createSeriesStore(context: MarketContext): SeriesStore {
   const { services, clock, gateway, userData } = context;
-  const { getState, setState, subscribe } = createStore<SeriesEntries>(new Map());
+  const { getState, subscribe, liveEntries, setEntry, deleteEntry } = createMapStore<SeriesEntry>();
   const cacheReads = new Map<string, Promise<void>>();
   const attempts = new Map<string, SeriesAttempt>();
   const pendingRequests = new Map<string, PendingRequest>();
 
   function getSeries(instrumentId: string, timeframe: Timeframe): CandleSeries | null {
-    return getSeriesEntry(getState(), instrumentId, timeframe).series;
-  }
-
-  function setEntry(key: string, entry: SeriesEntry): void {
-    setState(new Map(getState()).set(key, entry));
+    return getSeriesEntry(liveEntries, instrumentId, timeframe).series;
   }
 
   async function readCache(instrumentId: string, timeframe: Timeframe): Promise<void> {
@@ -115,7 +112,7 @@ export function createSeriesStore(context: MarketContext): SeriesStore {
 
   const refreshSeriesIfDue: SeriesRefresh = async (instrument, timeframe, priority) => {
     await loadSeries(instrument.id, timeframe);
-    const entry = getSeriesEntry(getState(), instrument.id, timeframe);
+    const entry = getSeriesEntry(liveEntries, instrument.id, timeframe);
     const isDue = isSeriesDue({
       entry,
       primarySource: instrument.primarySource,
@@ -127,7 +124,7 @@ export function createSeriesStore(context: MarketContext): SeriesStore {
   };
 
   function resetRetryDelays(): void {
-    for (const [key, { error }] of getState()) {
+    for (const [key, { error }] of liveEntries) {
       if (error) attempts.delete(key);
     }
   }
@@ -136,12 +133,12 @@ export function createSeriesStore(context: MarketContext): SeriesStore {
     const retainedKeys = new Set(
       instrumentIds.flatMap((id) => TIMEFRAMES.map((timeframe) => getSeriesKey(id, timeframe))),
     );
-    for (const key of cacheReads.keys()) {
+    for (const key of [...cacheReads.keys(), ...liveEntries.keys()]) {
       if (retainedKeys.has(key)) continue;
       cacheReads.delete(key);
       attempts.delete(key);
+      deleteEntry(key);
     }
-    setState(new Map([...getState()].filter(([key]) => retainedKeys.has(key))));
     await pruneSeriesCaches(services, instrumentIds);
   }
 
