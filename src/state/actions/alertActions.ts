@@ -10,7 +10,7 @@ export async function addAlert(
   { userData, clock, permission }: Stores,
   draft: alertEdits.AlertDraft,
 ): Promise<string> {
-  const serverTime = clock.getServerTime();
+  const serverTime = clock.getArmingTime();
   const alert = alertEdits.armAlert({ ...draft, id: nanoid(), createdAt: serverTime }, serverTime);
   await userData.updateData((data) => alertEdits.insertAlert(data, alert));
   void permission.requestPermission();
@@ -24,7 +24,7 @@ export async function editAlert(
   draft: alertEdits.AlertDraft,
 ): Promise<void> {
   await userData.updateData((data) =>
-    alertEdits.editAlert(data, alertId, draft, clock.getServerTime()),
+    alertEdits.editAlert(data, alertId, draft, clock.getArmingTime()),
   );
   void permission.requestPermission();
 }

@@ -38,7 +38,7 @@ export async function pickBackup({ services }: Stores): Promise<Backup | null> {
 }
 
 export function restoreBackup({ userData, clock }: Stores, backup: Backup): Promise<void> {
-  return userData.replaceData(rearmRestoredData(backup.data, clock.getServerTime()));
+  return userData.replaceData(rearmRestoredData(backup.data, clock.getArmingTime()));
 }
 
 export function resetUserData({ userData }: Stores): Promise<void> {

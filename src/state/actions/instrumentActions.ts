@@ -20,7 +20,7 @@ export async function setFavourite(
   isFavourite: boolean,
 ): Promise<void> {
   await userData.updateData((data) =>
-    watchlist.setFavourite(data, instrumentId, isFavourite, clock.getServerTime()),
+    watchlist.setFavourite(data, instrumentId, isFavourite, clock.getArmingTime()),
   );
   if (isFavourite) void permission.requestPermission();
 }

@@ -2,20 +2,21 @@ import { syncSignalCursors } from '../../engine/signalCursors';
 import { TIMEFRAMES, type Timeframe } from '../../engine/timeframe';
 import type { Settings, UserData } from '../../engine/userData';
 import { MarketError } from '../../market/MarketError';
+import type { ArmingClock } from '../armingClock';
 import type { Stores } from '../createStores';
 
 type SettingsStores = Pick<Stores, 'userData' | 'clock'>;
 
-function applySettings(data: UserData, changes: Partial<Settings>, serverTime: number): UserData {
+function applySettings(data: UserData, changes: Partial<Settings>, clock: ArmingClock): UserData {
   const nextData = { ...data, settings: { ...data.settings, ...changes } };
-  return changes.signalTimeframes ? syncSignalCursors(nextData, serverTime) : nextData;
+  return changes.signalTimeframes ? syncSignalCursors(nextData, clock.getArmingTime()) : nextData;
 }
 
 export function updateSettings(
   { userData, clock }: SettingsStores,
   changes: Partial<Settings>,
 ): Promise<void> {
-  return userData.updateData((data) => applySettings(data, changes, clock.getServerTime()));
+  return userData.updateData((data) => applySettings(data, changes, clock));
 }
 
 /** Reads the other timeframes inside the write queue, so two quick taps both take effect. */
@@ -28,7 +29,7 @@ export function setSignalTimeframe(
     const signalTimeframes = TIMEFRAMES.filter((candidate) =>
       candidate === timeframe ? isEnabled : data.settings.signalTimeframes.includes(candidate),
     );
-    return applySettings(data, { signalTimeframes }, clock.getServerTime());
+    return applySettings(data, { signalTimeframes }, clock);
   });
 }
 

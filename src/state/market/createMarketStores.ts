@@ -2,10 +2,10 @@ import { getLatestCandle } from '../../engine/series';
 import { TIMEFRAMES } from '../../engine/timeframe';
 import type { FallbackOptions } from '../../market/fallback';
 import { createMarketGateway, type MarketGateway } from '../../market/marketGateway';
-import { createServerClock, type ServerClock } from '../../market/serverClock';
 import type { Services } from '../../services';
 import { createPauseCache } from '../../storage/pauseCache';
 import { createSymbolCache } from '../../storage/symbolCache';
+import { createArmingClock, type ArmingClock } from '../armingClock';
 import type { StockKeyStore } from '../stockKeyStore';
 import type { UserDataStore } from '../userDataStore';
 import { createMarketPoller, type MarketPoller } from './marketPoller';
@@ -13,7 +13,7 @@ import { createQuoteStore, type QuoteStore } from './quoteStore';
 import { createSeriesStore, type SeriesStore } from './seriesStore';
 
 export interface MarketStores {
-  clock: ServerClock;
+  clock: ArmingClock;
   gateway: MarketGateway;
   quotes: QuoteStore;
   series: SeriesStore;
@@ -25,7 +25,7 @@ export function createMarketStores(
   userData: UserDataStore,
   stockKey: StockKeyStore,
 ): MarketStores {
-  const clock = createServerClock();
+  const clock = createArmingClock(userData, services.logError);
   const gateway = createMarketGateway({
     ...services,
     clock,
