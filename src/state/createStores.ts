@@ -17,7 +17,7 @@ export interface Stores extends MarketStores {
   permission: PermissionStore;
   checker: Checker;
   widgetSync: WidgetSync;
-  /** Reads the user data and the last prices, once. It sends no request and never rejects. */
+  /** Reads the user data and the last prices, until it has succeeded once. Never rejects. */
   loadStoredState: () => Promise<void>;
   /** Starts the timers and subscriptions of the open app. Call it once the user data is ready. */
   startSession: () => Unsubscribe;
@@ -30,12 +30,14 @@ export function createStores(services: Services): Stores {
   const marketStores = createMarketStores(services, userData, stockKey);
   const checker = createChecker({ ...marketStores, services, userData });
   const widgetSync = createWidgetSync(services, userData, marketStores.quotes);
-  let storedStateLoad: Promise<void> | null = null;
+  let firstLoad: Promise<void> | null = null;
 
   function loadStoredState(): Promise<void> {
+    // A failed read can be temporary, and the background task has no user to retry it.
+    if (userData.getState().status === 'failed') return userData.loadData();
     // Prices load first, so the first list that renders already shows them.
-    storedStateLoad ??= marketStores.quotes.loadCache().then(userData.loadData);
-    return storedStateLoad;
+    firstLoad ??= marketStores.quotes.loadCache().then(userData.loadData);
+    return firstLoad;
   }
 
   function refreshDeviceState(): void {

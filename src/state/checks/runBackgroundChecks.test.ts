@@ -123,6 +123,18 @@ test('a run leaves a corrupt document untouched', async () => {
   expect(services.storage.writtenKeys).toEqual([]);
 });
 
+test('a run reads the document again after a failed read in the same process', async () => {
+  const services = createAlertServices([buildAlert({ target: 64_000 })]);
+  const stores = createStores(services);
+  services.storage.isReadFailing = true;
+  await runTask(services, stores);
+  services.storage.isReadFailing = false;
+
+  await runTask(services, stores);
+
+  expect(getNotificationTitles(services)).toEqual(['BTC/USDT above 64,000']);
+});
+
 test('with background checks off a run sends no request', async () => {
   const services = createFakeServices({
     instruments: [buildInstrument('BTC/USDT', { isFavourite: true })],
