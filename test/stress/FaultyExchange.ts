@@ -2,10 +2,10 @@ import type { ExchangeId, MarketSymbol } from '../../src/engine/instrument';
 import { MINUTE_MS, SECOND_MS } from '../../src/engine/timeframe';
 import { MarketError } from '../../src/market/MarketError';
 import type { MarketSource } from '../../src/market/sources';
+import type { Random } from '../support/random';
 import { getRealLimits } from '../support/realLimits';
 import { getServerTime } from './clock';
 import { generateCandles, getCurrentPrice } from './prices';
-import type { Random } from './random';
 
 export const FAULTS = [
   'no_response',

@@ -7,9 +7,9 @@ import { MarketError } from '../../src/market/MarketError';
 import { createStores, type Stores } from '../../src/state/createStores';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { FakeLifecycle } from '../fakes/FakeLifecycle';
+import type { Random } from '../support/random';
 import { getServerTime, resetProcessClock, setDeviceTime } from './clock';
 import { FaultyExchange, MAX_PAUSE_MS } from './FaultyExchange';
-import type { Random } from './random';
 import { getUserRecords, INITIAL_DATA } from './userRecords';
 
 const LAUNCH_DURATION_MS = 2 * SECOND_MS;

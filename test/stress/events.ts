@@ -9,9 +9,9 @@ import {
   setPrimarySource,
 } from '../../src/state/actions/instrumentActions';
 import { runBackgroundChecks } from '../../src/state/checks/runBackgroundChecks';
+import type { Random } from '../support/random';
 import { FAULTS } from './FaultyExchange';
 import { getCurrentPrice } from './prices';
-import type { Random } from './random';
 import type { SimulatedDevice } from './SimulatedDevice';
 import { DELETABLE_INSTRUMENTS } from './userRecords';
 

@@ -7,11 +7,11 @@ import { MINUTE_MS, TIMEFRAME_INTERVAL_MS, TIMEFRAMES } from '../../src/engine/t
 import type { PriceAlert } from '../../src/engine/userData';
 import { getPriceStatus } from '../../src/state/market/quoteEntry';
 import { START_TIME } from '../fixtures/time';
+import { createRandom, type Random } from '../support/random';
 import { getServerTime, resetProcessClock } from './clock';
 import { ALL_EVENTS, EVENTS_WITHOUT_RESTART, type SimulationEvent } from './events';
 import { MAX_PAUSE_MS } from './FaultyExchange';
 import { generateCandles } from './prices';
-import { createRandom, type Random } from './random';
 import { isSimulatedFailure, SimulatedDevice } from './SimulatedDevice';
 
 const MAX_EVENT_INTERVAL_MS = MINUTE_MS;
