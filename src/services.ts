@@ -27,7 +27,6 @@ export interface WidgetPublisher {
 }
 
 export interface PickedFile {
-  name: string;
   byteCount: number;
   readText: () => Promise<string>;
 }

@@ -14,6 +14,6 @@ export const browserFileAccess: FileAccess = {
   pickFile: async () => {
     const { assets } = await getDocumentAsync({ base64: false });
     const file = assets?.[0]?.file;
-    return file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null;
+    return file ? { byteCount: file.size, readText: () => file.text() } : null;
   },
 };

@@ -36,7 +36,7 @@ async function pickFile(): Promise<PickedFile | null> {
   const asset = assets?.[0];
   if (!asset) return null;
   const file = new File(asset.uri);
-  return { name: asset.name, byteCount: asset.size ?? file.size, readText: () => file.text() };
+  return { byteCount: asset.size ?? file.size, readText: () => file.text() };
 }
 
 export const fileAccess: FileAccess = { shareTextFile, pickFile };

@@ -18,7 +18,7 @@ const backupJson = JSON.parse(BACKUP_V1_TEXT);
 
 function readBackupText(text: string) {
   const byteCount = Buffer.byteLength(text);
-  return readBackupFile({ name: 'backup.json', byteCount, readText: async () => text });
+  return readBackupFile({ byteCount, readText: async () => text });
 }
 
 function editBackup(fields: object) {
@@ -121,7 +121,7 @@ describe('a refused file', () => {
   test('a file over 6 MB is refused without being read', async () => {
     const readText = vi.fn();
 
-    const backup = readBackupFile({ name: 'video.mp4', byteCount: 6_000_001, readText });
+    const backup = readBackupFile({ byteCount: 6_000_001, readText });
 
     await expect(backup).rejects.toThrow('This file is too large. A Tenki backup is at most 6 MB.');
     expect(readText).not.toHaveBeenCalled();
@@ -136,7 +136,7 @@ describe('a refused file', () => {
   test('a file that the system cannot read gets a message', async () => {
     const readText = () => Promise.reject(new Error('Simulated read failure'));
 
-    const backup = readBackupFile({ name: 'backup.json', byteCount: 100, readText });
+    const backup = readBackupFile({ byteCount: 100, readText });
 
     await expect(backup).rejects.toThrow('Couldn’t read this file.');
   });

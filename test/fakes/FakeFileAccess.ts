@@ -12,6 +12,6 @@ export class FakeFileAccess implements FileAccess {
   async pickFile() {
     const text = this.pickedText;
     if (text === null) return null;
-    return { name: 'backup.json', byteCount: Buffer.byteLength(text), readText: async () => text };
+    return { byteCount: Buffer.byteLength(text), readText: async () => text };
   }
 }
