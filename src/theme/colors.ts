@@ -5,6 +5,8 @@ export const lightColors = {
   /** The sliding indicator of a segmented control. */
   surfaceSelected: '#FFFFFF',
   border: '#E2E8F0',
+  /** Dims the screen behind a sheet. */
+  scrim: '#000000',
   /** The outline of an unchecked control. */
   controlOutline: '#94A3B8',
   text: '#0F172A',
@@ -43,6 +45,7 @@ export const darkColors: Colors = {
   surfaceElevated: '#1C2230',
   surfaceSelected: '#2A3140',
   border: '#2A3140',
+  scrim: '#000000',
   controlOutline: '#64748B',
   text: '#E6EDF3',
   textMuted: '#8B949E',

@@ -1,6 +1,7 @@
 import {
   createContext,
   use,
+  useCallback,
   useMemo,
   useRef,
   useState,
@@ -18,8 +19,8 @@ interface SheetRequest extends SheetContent {
 
 interface SheetControls {
   /**
-   * Replaces any open sheet. `content` renders at the app's root and keeps the props that it was
-   * opened with, so it reads live data from the stores itself.
+   * Replaces any open sheet. `content` renders outside the navigation container, and keeps the
+   * props that it was opened with, so it reads live data from the stores itself.
    */
   openSheet: (request: SheetRequest) => void;
   closeSheet: () => void;
@@ -28,6 +29,8 @@ interface SheetControls {
 interface MountedSheet extends SheetContent {
   id: number;
   isOpen: boolean;
+  /** Closes this sheet, and does nothing once another has replaced it. */
+  requestClose: () => void;
 }
 
 const SheetContext = createContext<SheetControls | null>(null);
@@ -35,6 +38,7 @@ const SheetContext = createContext<SheetControls | null>(null);
 /** Hosts the app's one bottom sheet, above the navigator. */
 export function SheetProvider({ children }: PropsWithChildren): ReactNode {
   const [sheet, setSheet] = useState<MountedSheet | null>(null);
+  const latestIdRef = useRef(0);
   const closeListenerRef = useRef<SheetRequest['onClose']>(undefined);
 
   const controls = useMemo((): SheetControls => {
@@ -42,23 +46,28 @@ export function SheetProvider({ children }: PropsWithChildren): ReactNode {
       closeListenerRef.current?.();
       closeListenerRef.current = listener;
     }
-    return {
-      openSheet: ({ title, content, onClose }) => {
-        Keyboard.dismiss();
-        replaceCloseListener(onClose);
-        setSheet((previous) => ({ id: (previous?.id ?? 0) + 1, title, content, isOpen: true }));
-      },
-      closeSheet: () => {
-        replaceCloseListener(undefined);
-        setSheet((current) => current && { ...current, isOpen: false });
-      },
-    };
+
+    function closeSheet(): void {
+      replaceCloseListener(undefined);
+      setSheet((current) => current && { ...current, isOpen: false });
+    }
+
+    function openSheet({ title, content, onClose }: SheetRequest): void {
+      const id = ++latestIdRef.current;
+      const requestClose = (): void => {
+        if (id === latestIdRef.current) closeSheet();
+      };
+      Keyboard.dismiss();
+      replaceCloseListener(onClose);
+      setSheet({ id, title, content, isOpen: true, requestClose });
+    }
+
+    return { openSheet, closeSheet };
   }, []);
 
-  function removeSheet(): void {
-    controls.closeSheet();
-    setSheet(null);
-  }
+  const removeClosedSheet = useCallback(() => {
+    setSheet((current) => (current?.isOpen ? current : null));
+  }, []);
 
   return (
     <SheetContext value={controls}>
@@ -71,8 +80,8 @@ export function SheetProvider({ children }: PropsWithChildren): ReactNode {
           title={sheet.title}
           content={sheet.content}
           isOpen={sheet.isOpen}
-          onRequestClose={controls.closeSheet}
-          onClosed={removeSheet}
+          onRequestClose={sheet.requestClose}
+          onClosed={removeClosedSheet}
         />
       )}
     </SheetContext>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/layout';
 import { Button } from '../Button';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 import { useSheet } from './SheetProvider';
 
 interface ConfirmationRequest {
@@ -30,6 +31,7 @@ function Confirmation({
   cancelLabel = 'Cancel',
   onAnswer,
 }: ConfirmationProps): ReactNode {
+  useAnnouncement(`${title} ${message}`);
   return (
     <View style={styles.container}>
       <View style={styles.question}>
