@@ -8,6 +8,8 @@ import { StatusView } from './StatusView';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
   logError: ErrorLogger;
+  /** Replaces the back button that the failed screen can no longer draw. */
+  onBack?: () => void;
 }
 
 interface ErrorBoundaryState {
@@ -27,7 +29,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   }
 
   override render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
+    const { onBack, children } = this.props;
+    if (!this.state.hasError) return children;
     return (
       <ScrollScreen header={null}>
         <StatusView
@@ -37,6 +40,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
           message="Your list, alerts and positions are unchanged."
         >
           <Button label="Retry" onPress={() => this.setState({ hasError: false })} />
+          {onBack && <Button label="Go back" variant="link" onPress={onBack} />}
         </StatusView>
       </ScrollScreen>
     );

@@ -1,24 +1,22 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/ThemeProvider';
+import { useScreenInsets } from './useScreenInsets';
 
 interface ScreenProps extends PropsWithChildren {
   /** Centres the content in a column of at most this width. */
   maxWidth?: number;
 }
 
-/** The root of every screen. It applies the safe-area insets, except the one that the tab bar covers. */
+/** The root of every screen. It applies the safe-area insets. */
 export function Screen({ maxWidth, children }: ScreenProps): ReactNode {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const insets = useScreenInsets();
   const insetStyle = {
     paddingTop: insets.top,
     paddingRight: insets.right,
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingBottom: insets.bottom,
     paddingLeft: insets.left,
   };
   return (

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { MAX_COLUMN_WIDTH, spacing } from '../theme/layout';
 import { useFocusedInputScrolling } from './form/useFocusedInputScrolling';
 import { Screen } from './Screen';
+import { useScreenInsets } from './useScreenInsets';
 
 interface ScrollScreenProps extends PropsWithChildren {
   header: ReactNode;
@@ -14,9 +15,15 @@ interface ScrollScreenProps extends PropsWithChildren {
 /** One centred, scrolling column for a form or a page. The keyboard covers none of it. */
 export function ScrollScreen({ header, footer, children }: ScrollScreenProps): ReactNode {
   const scrollingProps = useFocusedInputScrolling();
+  const insets = useScreenInsets();
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so it needs padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which `Screen` has already added.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.container}
+    >
       <Screen maxWidth={MAX_COLUMN_WIDTH}>
         {header}
         <ScrollView

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { playHaptic } from '../theme/haptics';
 import { MIN_TOUCH_SIZE, radius, shadow } from '../theme/layout';
@@ -9,6 +9,12 @@ import { SlidingIndicator } from './SlidingIndicator';
 import { Text } from './Text';
 
 const INDICATOR_INSET = 3;
+
+/** iOS ignores the `tablist` and `tab` roles, and Android rejects `tabbar`. */
+const TAB_LIST_ROLE = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 export interface Segment<Value> {
   value: Value;
@@ -40,7 +46,7 @@ export function SegmentedControl<Value extends string>({
 
   return (
     <View style={[styles.track, { backgroundColor: colors.surfaceElevated }]}>
-      <View role="tablist" style={styles.segments}>
+      <View {...TAB_LIST_ROLE} collapsable={false} style={styles.segments}>
         <SlidingIndicator index={selectedIndex} slotCount={segments.length}>
           <View style={[styles.indicator, { backgroundColor: colors.surfaceSelected }]} />
         </SlidingIndicator>

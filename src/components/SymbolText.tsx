@@ -13,7 +13,8 @@ export function SymbolText({ instrument }: SymbolTextProps): ReactNode {
     <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
       {instrument.base}
       {instrument.kind === 'crypto' && (
-        <Text variant="caption" color="textMuted">
+        // A line height on this span would apply to the whole line.
+        <Text variant="caption" color="textMuted" style={{ lineHeight: undefined }}>
           /{instrument.quote}
         </Text>
       )}

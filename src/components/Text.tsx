@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
@@ -23,7 +23,18 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+        props.adjustsFontSizeToFit && styles.fitted,
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A fixed line height does not shrink with the font. When rounding makes the frame slightly
+  // shorter than the line, iOS finds no size that fits and draws the text at 4 pt.
+  fitted: { lineHeight: undefined },
+});

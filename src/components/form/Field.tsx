@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface FieldProps extends PropsWithChildren {
   label?: string;
@@ -12,6 +13,7 @@ interface FieldProps extends PropsWithChildren {
 
 /** The label above a control and the error below it. The control carries the accessible name. */
 export function Field({ label, error, children }: FieldProps): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {label !== undefined && (
@@ -21,7 +23,7 @@ export function Field({ label, error, children }: FieldProps): ReactNode {
       )}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="loss">
+        <Text role="alert" variant="caption" color="loss">
           {error}
         </Text>
       ) : null}
