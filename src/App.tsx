@@ -48,12 +48,12 @@ export function App({ stores }: { stores: Stores }): ReactNode {
           <LocaleProvider locale={stores.services.locale}>
             <ThemeProvider>
               <ToastProvider>
-                <NavigationProvider>
-                  <SheetProvider>
+                <SheetProvider>
+                  <NavigationProvider>
                     <StatusBar style="auto" />
                     <AppContent />
-                  </SheetProvider>
-                </NavigationProvider>
+                  </NavigationProvider>
+                </SheetProvider>
               </ToastProvider>
             </ThemeProvider>
           </LocaleProvider>

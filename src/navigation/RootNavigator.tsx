@@ -10,8 +10,8 @@ import { InstrumentDetailScreen } from '../screens/instrumentDetail/InstrumentDe
 import { PositionEditorScreen } from '../screens/positionEditor/PositionEditorScreen';
 import { ReorderInstrumentsScreen } from '../screens/reorderInstruments/ReorderInstrumentsScreen';
 import { StockKeyScreen } from '../screens/stockKey/StockKeyScreen';
-import { renderScreenLayout } from './renderScreenLayout';
 import type { StackRoutes } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 import { useNotificationTaps } from './useNotificationTaps';
 
@@ -21,7 +21,11 @@ export function RootNavigator(): ReactNode {
   useNotificationTaps();
   return (
     <Stack.Navigator
-      screenLayout={renderScreenLayout}
+      screenLayout={({ route, navigation, children }) => (
+        <ScreenErrorBoundary onBack={route.name === 'Tabs' ? undefined : () => navigation.goBack()}>
+          {children}
+        </ScreenErrorBoundary>
+      )}
       // A full-screen back swipe, the default from iOS 26, would compete with panning the chart.
       screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
     >

@@ -75,6 +75,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           backgroundColor: colors.surface,
           borderColor: colors.border,
           paddingBottom: Math.max(insets.bottom, spacing.sm),
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
         },
       ]}
     >

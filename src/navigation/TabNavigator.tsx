@@ -9,8 +9,8 @@ import { MarketsScreen } from '../screens/markets/MarketsScreen';
 import { OverviewScreen } from '../screens/overview/OverviewScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useUserData } from '../state/hooks/useUserData';
-import { renderScreenLayout } from './renderScreenLayout';
 import type { TabRoutes } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
 
 const MAX_BADGE_COUNT = 99;
@@ -29,7 +29,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={renderScreenLayout}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Markets" component={MarketsScreen} />
