@@ -4,7 +4,7 @@ import {
   type ExchangeId,
   type InstrumentDraft,
 } from '../src/engine/instrument';
-import { syncSignalCursors } from '../src/engine/signalCursors';
+import { syncSignalCursors } from '../src/engine/signals/signalCursors';
 import { DAY_MS, HOUR_MS } from '../src/engine/timeframe';
 import {
   EMPTY_USER_DATA,

@@ -1,5 +1,5 @@
 import { armAlert } from './alerts/alertEdits';
-import { syncSignalCursors } from './signalCursors';
+import { syncSignalCursors } from './signals/signalCursors';
 import type { UserData } from './userData';
 
 /** Prepares the data of a backup so that nothing from before `serverTime` is reported. */

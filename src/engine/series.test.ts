@@ -129,6 +129,12 @@ describe('getNextFetchTime', () => {
   test('without a forming candle it is 5 s after the next full interval', () => {
     expect(getNextFetchTime(buildClosedSeries())).toBe(7 * HOUR_MS + 5000);
   });
+
+  test('a fetch within 5 s of a close is repeated, since it may have missed that candle', () => {
+    const series = buildHourlySeries({ candles, serverTime: 7 * HOUR_MS + 4999 });
+
+    expect(getNextFetchTime(series)).toBe(7 * HOUR_MS + 5000);
+  });
 });
 
 describe('countCandlesToFetch', () => {

@@ -11,6 +11,7 @@ test.each([
   ['f', 'F'],
   ['brk.b', 'BRK.B'],
   ['brk-b', 'BRK-B'],
+  ['bac.prl', 'BAC.PRL'],
 ])('%j is the ticker %s', (text, expected) => {
   expect(parseStockTicker(text)).toBe(expected);
 });

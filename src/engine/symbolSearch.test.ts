@@ -7,9 +7,11 @@ import { buildSearchIndex, isExactPairQuery, searchPairs, suggestPairs } from '.
 const COIN_NAMES = new Map([
   ['BTC', 'Bitcoin'],
   ['ETH', 'Ethereum'],
-  ['USDC', 'USD Coin'],
   ['SHIB', 'Shiba Inu'],
   ['BCH', 'Bitcoin Cash'],
+  ['ATOM', 'Cosmos'],
+  // Fictional: its code is a prefix of "Bitcoin", and its name a prefix of "Ethereum".
+  ['BIT', 'Ether'],
 ]);
 
 function buildList(pairIds: string[]) {
@@ -74,6 +76,28 @@ describe('searchPairs', () => {
     expect(searchPairIds(['ETH/USDT', 'ET/USDT'], 'et')).toEqual(['ET/USDT', 'ETH/USDT']);
   });
 
+  test.each([
+    ['code', 'bit'],
+    ['name', 'ether'],
+  ])('the exact %s of a coin precedes a better-known name that starts with it', (_field, query) => {
+    expect(searchPairIds(['BTC/USDT', 'ETH/USDT', 'BIT/USDT'], query)[0]).toBe('BIT/USDT');
+  });
+
+  test.each(['btcusd', 'bitcoin usd'])(
+    '%j lists BTC/USD before the more common BTC/USDT',
+    (query) => {
+      expect(searchPairIds(['BTC/USDT', 'BTC/USD'], query)).toEqual(['BTC/USD', 'BTC/USDT']);
+    },
+  );
+
+  test('a match at the start of a name precedes a match inside a better-known one', () => {
+    expect(searchPairIds(['BTC/USDT', 'ATOM/USDT'], 'co')).toEqual(['ATOM/USDT', 'BTC/USDT']);
+  });
+
+  test('a name of several words finds its coin', () => {
+    expect(searchPairIds(['BTC/USDT', 'BCH/USDT'], 'bitcoin cash')).toEqual(['BCH/USDT']);
+  });
+
   test('a named coin precedes an unnamed one with the same prefix', () => {
     expect(searchPairIds(['BAL/USDT', 'BTC/USDT'], 'b')).toEqual(['BTC/USDT', 'BAL/USDT']);
   });
@@ -118,6 +142,12 @@ describe('isExactPairQuery', () => {
 });
 
 describe('suggestPairs', () => {
+  function suggestNamedCoins(bases: string[]) {
+    const binance = buildList(bases.map((base) => `${base}/EUR`));
+    const coinNames = new Map(bases.map((base) => [base, `${base} coin`]));
+    return suggestPairs(buildSearchIndex({ binance }, coinNames), []);
+  }
+
   test('each named coin is suggested once, best known first', () => {
     const index = buildIndex(['ETH/EUR', 'BAL/USDT', 'BTC/EUR', 'BTC/USDT']);
 
@@ -128,7 +158,14 @@ describe('suggestPairs', () => {
     expect(suggestPairs(buildIndex(['BTC/USDT']), [buildInstrument('BTC/EUR')])).toEqual([]);
   });
 
-  test('a stablecoin is not suggested', () => {
-    expect(suggestPairs(buildIndex(['USDC/USDT']), [])).toEqual([]);
+  test.each(['USDT', 'USDC', 'DAI', 'FDUSD', 'PYUSD'])(
+    'the stablecoin %s is not suggested',
+    (base) => {
+      expect(suggestNamedCoins([base])).toEqual([]);
+    },
+  );
+
+  test('there are at most eight suggestions', () => {
+    expect(suggestNamedCoins([...'ABCDEFGHI'])).toHaveLength(8);
   });
 });

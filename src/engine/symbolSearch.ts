@@ -9,7 +9,7 @@ const SUGGESTION_COUNT = 8;
 const STABLECOINS = ['USDT', 'USDC', 'DAI', 'FDUSD', 'PYUSD'];
 
 /** Whitespace, zero-width characters and the punctuation that people type in or around a pair. */
-const SEPARATOR_PATTERN = /[\s\u200B-\u200F/\\\-–—_:.,$]+/;
+const SEPARATOR_PATTERN = /[\s\u200B-\u200F/\\\-–—_:.,$]/;
 
 export interface ListedPair extends Pair {
   pairId: string;

@@ -5,7 +5,7 @@ import {
   type Instrument,
   type InstrumentDraft,
 } from './instrument';
-import { syncSignalCursors } from './signalCursors';
+import { syncSignalCursors } from './signals/signalCursors';
 import type { UserData } from './userData';
 import { UserFacingError } from './UserFacingError';
 

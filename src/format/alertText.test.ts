@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { buildTriggeredAlert } from '../../test/fixtures/events';
 import { DECIMAL_COMMA_LOCALE, DECIMAL_POINT_LOCALE } from '../../test/fixtures/locales';
 import { START_TIME } from '../../test/fixtures/time';
 import {
@@ -12,8 +13,11 @@ import {
   formatAlertCondition,
   formatAlertTitle,
   formatCheckStatus,
+  formatCrossing,
+  formatShortCrossing,
   formatSignal,
   formatTargetDistance,
+  formatTimeframeList,
 } from './alertText';
 
 test('a title shows every digit of the target in the separators of the device', () => {
@@ -44,6 +48,27 @@ test.each([
   expect(formatSignal({ kind, detail })).toBe(expectedText);
 });
 
+test('timeframes are listed by their labels', () => {
+  expect(formatTimeframeList(['4h', '1d'])).toBe('4H and 1D');
+});
+
+test('a crossing on an earlier day has its date and local time', () => {
+  const alert = buildTriggeredAlert({ triggeredAt: Date.parse('2027-01-08T07:15-08:00') });
+
+  expect(formatCrossing(alert, 0.001, START_TIME, DECIMAL_POINT_LOCALE)).toBe(
+    'Reached 70,500.000 around Jan 8, 07:15',
+  );
+});
+
+test.each([
+  ['2027-01-09T01:15-08:00', 'Reached 70,500.00 around 01:15'],
+  ['2027-01-08T07:15-08:00', 'Reached 70,500.00 on Jan 8'],
+])('the short form of a crossing at %s reads "%s"', (time, expectedText) => {
+  const alert = buildTriggeredAlert({ triggeredAt: Date.parse(time) });
+
+  expect(formatShortCrossing(alert, null, START_TIME, DECIMAL_POINT_LOCALE)).toBe(expectedText);
+});
+
 describe('formatCheckStatus', () => {
   const formatStatus = (data: UserDataOverrides) =>
     formatCheckStatus(buildUserData(data), START_TIME, DECIMAL_POINT_LOCALE);
@@ -57,7 +82,9 @@ describe('formatCheckStatus', () => {
   });
 
   test('says that the first check is pending', () => {
-    expect(formatStatus({ alerts: [buildAlert()] })).toBe('Waiting for the first check');
+    const alerts = [buildAlert(), buildAlert({ state: 'disabled' })];
+
+    expect(formatStatus({ alerts })).toBe('Waiting for the first check');
   });
 
   test('says that nothing is checked without an active alert or a favourite', () => {

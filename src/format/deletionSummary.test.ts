@@ -50,6 +50,14 @@ test('a position without a broker shows only its quantity', () => {
   );
 });
 
+test('three positions are itemised', () => {
+  const positions = [1, 2, 3].map((quantity) => buildPosition({ quantity, broker: '' }));
+
+  expect(formatBitcoinSummary({ positions })).toBe(
+    'This also deletes 3 positions (1 BTC, 2 BTC and 3 BTC).',
+  );
+});
+
 test('more than three positions are counted but not itemised', () => {
   const positions = Array.from({ length: 4 }, () => buildPosition());
 

@@ -55,6 +55,12 @@ describe('formatSummaryLine', () => {
     expect(formatSummaryLine(analysis, ITEM_CONTEXT)).toBe('Above cloud · bearish divergence');
   });
 
+  test('without a more notable fact, the line names the structure', () => {
+    const analysis = buildAnalysis({ ...NO_STRUCTURE, lastCross: null });
+
+    expect(formatSummaryLine(analysis, ITEM_CONTEXT)).toBe('Inside cloud · no clear structure');
+  });
+
   test('an RSI zone takes precedence over the structure', () => {
     const analysis = buildAnalysis({ ...BEARISH_STRUCTURE, lastCross: null, rsi: 25 });
 

@@ -61,9 +61,12 @@ describe('formatAmount', () => {
     expect(formatAmount(amount, 'USD', locale)).toBe(expected);
   });
 
-  test.each(['BTC', 'ETH', 'BNB', 'SOL'])('an amount in %s keeps 8 decimals', (currency) => {
-    expect(formatAmount(0.001234567, currency, locale)).toBe('0.00123457');
-  });
+  test.each(['BTC', 'ETH', 'BNB', 'SOL', 'PAXG', 'XAUT'])(
+    'an amount in %s keeps 8 decimals',
+    (currency) => {
+      expect(formatAmount(0.001234567, currency, locale)).toBe('0.00123457');
+    },
+  );
 
   test('a signed gain carries a plus', () => {
     expect(formatAmount(7500, 'USDT', locale, { isSigned: true })).toBe('+7,500.00');

@@ -18,13 +18,6 @@ const COMPACT_UNITS = [
   { size: 1e3, suffix: 'K' },
 ];
 
-/** Numbers in this format can be parsed by `Number`. */
-const PLAIN_LOCALE: Locale = {
-  decimalSeparator: '.',
-  groupingSeparator: '',
-  uses24HourClock: true,
-};
-
 interface NumberOptions {
   maxDecimals: number;
   /** Trailing zeros are removed down to this count. Defaults to `maxDecimals`. */
@@ -74,6 +67,14 @@ export function countStepDecimals(step: number): number {
   return fractionDigits.replace(/0+$/, '').length;
 }
 
+function getPriceDecimals(price: number, tickSize: number | null): NumberOptions {
+  if (tickSize !== null && price >= tickSize) {
+    return { maxDecimals: Math.max(2, countStepDecimals(tickSize)) };
+  }
+  const maxDecimals = Math.max(2, countSignificantDecimals(price, PRICE_SIGNIFICANT_DIGITS));
+  return { minDecimals: 2, maxDecimals };
+}
+
 /**
  * Formats a price with at least 2 decimals. Pass `tickSize` for a traded price, which then keeps a
  * constant width. A calculated price, such as Kijun or ATR, shows up to 6 significant digits.
@@ -83,16 +84,13 @@ export function formatPrice(
   locale: Locale,
   tickSize: number | null = null,
 ): string {
-  if (price !== null && tickSize !== null && price >= tickSize) {
-    return formatNumber(price, locale, { maxDecimals: Math.max(2, countStepDecimals(tickSize)) });
-  }
-  const maxDecimals = Math.max(2, countSignificantDecimals(price, PRICE_SIGNIFICANT_DIGITS));
-  return formatNumber(price, locale, { minDecimals: 2, maxDecimals });
+  if (price === null) return MISSING_VALUE;
+  return formatNumber(price, locale, getPriceDecimals(price, tickSize));
 }
 
 /** Rounds a calculated price to the digits that `formatPrice` shows. */
 export function roundPrice(price: number, tickSize: number | null): number {
-  return Number(formatPrice(price, PLAIN_LOCALE, tickSize));
+  return Number(price.toFixed(getPriceDecimals(price, tickSize).maxDecimals));
 }
 
 /** Shows every digit of a value that the user entered, such as a quantity or a target. */

@@ -62,6 +62,10 @@ test.each([
   expect(parseDecimal(text, separator)).toBe(expected);
 });
 
+test('text of 64 characters is accepted', () => {
+  expect(parseDecimal('1'.padStart(64, '0'), '.')).toBe(1);
+});
+
 test('text longer than 64 characters is refused', () => {
   expect(parseDecimal('1'.repeat(65), '.')).toBeNull();
 });

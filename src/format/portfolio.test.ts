@@ -69,9 +69,14 @@ describe('describePosition', () => {
     expect(label).toMatch(/\+94\.8%, cached$/);
   });
 
-  test('gives the reason for a missing price in place of the figures', () => {
-    expect(describePosition(POSITION, null, 'loading', VISIBLE_AMOUNTS)).toBe(
-      'BTC/USDT position, 0.5 at 50,000.00, Main, loading price',
+  test.each([
+    ['loading', 'loading price'],
+    ['failed', 'no price'],
+    ['not_trading', 'Not trading'],
+    ['key_needed', 'key needed'],
+  ] as const)('with the price status %s, "%s" replaces the figures', (priceStatus, reason) => {
+    expect(describePosition(POSITION, null, priceStatus, VISIBLE_AMOUNTS)).toBe(
+      `BTC/USDT position, 0.5 at 50,000.00, Main, ${reason}`,
     );
   });
 });

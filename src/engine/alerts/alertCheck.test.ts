@@ -141,6 +141,13 @@ describe('checkedThrough', () => {
     expect(checkAlert({ seriesList }).checkedThrough).toBe(getTimeAt(2, 10));
   });
 
+  test('advances over a session gap to the open of the forming candle', () => {
+    const { closedCandles } = buildWickSeries('5m', getTimeAt(2), [100, 100]);
+    const series = { ...buildWickSeries('5m', getTimeAt(9), [100]), closedCandles };
+
+    expect(checkAlert({ seriesList: [series] }).checkedThrough).toBe(getTimeAt(9));
+  });
+
   test('advances to the last close while no candle is forming', () => {
     const series = { ...buildWickSeries('5m', getTimeAt(2), [100, 100]), formingCandle: null };
 
@@ -165,6 +172,15 @@ describe('checkedThrough', () => {
 
     expect(checkAlert({ seriesList }).checkedThrough).toBe(getTimeAt(2, 2));
   });
+});
+
+test('a price triggers only the alerts whose target it has passed', () => {
+  const alerts = [buildAlert({ target: 105 }), buildAlert({ target: 110 })];
+  const observations = new Map([['BTC/USDT', { quote: buildFetchedQuote(106), seriesList: [] }]]);
+
+  const data = applyPriceObservations(buildUserData({ alerts }), observations);
+
+  expect(data.alerts.map(({ state }) => state)).toEqual(['triggered', 'active']);
 });
 
 test('a check that changes nothing returns the same data, so nothing is written', () => {

@@ -2,13 +2,24 @@ import { range } from 'd3-array';
 import { describe, expect, test } from 'vitest';
 
 import { buildTriggeredAlert } from '../../../test/fixtures/events';
-import { buildSignal, buildUserData } from '../../../test/fixtures/userData';
-import { getUnseenEventIds, markEventsNotified, markEventsSeen } from './events';
+import { buildAlert, buildSignal, buildUserData } from '../../../test/fixtures/userData';
+import { getUnseenEventIds, isTriggeredAlert, markEventsNotified, markEventsSeen } from './events';
 
 const NEW_EVENTS = buildUserData({
   alerts: [buildTriggeredAlert({ armedAt: 1000, notified: false, seen: false })],
   signals: [buildSignal({ candleTime: 2000, notified: false, seen: false })],
 });
+
+test.each([
+  ['triggered', 1000, true],
+  ['triggered', null, false],
+  ['active', 1000, false],
+] as const)(
+  'isTriggeredAlert with state=%s and triggeredAt=%s is %s',
+  (state, triggeredAt, expected) => {
+    expect(isTriggeredAlert(buildAlert({ state, triggeredAt }))).toBe(expected);
+  },
+);
 
 describe('markEventsNotified', () => {
   test('marks the alert with the given key', () => {

@@ -18,10 +18,16 @@ test('only an active alert that was armed in the future is armed again', () => {
   ]);
 });
 
-test('a signal cursor in the future moves back to the server time', () => {
-  const data = correctFutureTimes(buildUserData({ instruments: FAVOURITES }), getTimeAt(3));
+test('only a signal cursor in the future moves back to the server time', () => {
+  const data = buildUserData({
+    instruments: FAVOURITES,
+    signalCursors: [{ instrumentId: 'BTC/USDT', timeframe: '1d', scannedThrough: getTimeAt(0) }],
+  });
 
-  expect(data.signalCursors[0]?.scannedThrough).toBe(getTimeAt(3));
+  expect(correctFutureTimes(data, getTimeAt(3)).signalCursors).toMatchObject([
+    { timeframe: '4h', scannedThrough: getTimeAt(3) },
+    { timeframe: '1d', scannedThrough: getTimeAt(0) },
+  ]);
 });
 
 test('a difference of 5 minutes changes nothing', () => {

@@ -55,6 +55,12 @@ test('a new pair that the selected source lacks uses the first exchange in fallb
   expect(describePairs(pairs)).toEqual(['BTC/USDT bybit', 'BTC/EUR okx']);
 });
 
+test('a new pair is a complete instrument draft', () => {
+  const [, newPair] = listCurrencyPairs(SELECTED_PAIR, [], { okx: buildSymbolIndex('BTC/EUR') });
+
+  expect(newPair).toEqual({ kind: 'crypto', base: 'BTC', quote: 'EUR', primarySource: 'okx' });
+});
+
 test('a watched pair keeps its own source', () => {
   const watched = [buildInstrument('BTC/EUR', { primarySource: 'kraken' })];
 

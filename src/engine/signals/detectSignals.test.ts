@@ -58,6 +58,10 @@ describe('cloud break', () => {
     expect(detectKind('cloud_break', buildCandles(77, [110]))).toEqual([]);
   });
 
+  test('the second bar with a cloud can be a break', () => {
+    expect(detectKind('cloud_break', buildCandles(78, [110]))).toHaveLength(1);
+  });
+
   test('a candle that has been scanned is not reported again', () => {
     expect(detectKind('cloud_break', buildCandles(99, [110]), 100 * HOUR_MS)).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { syncSignalCursors } from '../../engine/signalCursors';
+import { syncSignalCursors } from '../../engine/signals/signalCursors';
 import { TIMEFRAMES, type Timeframe } from '../../engine/timeframe';
 import type { Settings, UserData } from '../../engine/userData';
 import { MarketError } from '../../market/MarketError';

@@ -1,4 +1,4 @@
-import type { UserData } from './userData';
+import type { UserData } from '../userData';
 
 /**
  * Keeps exactly one cursor per favourite and signal timeframe. A new cursor starts at `serverTime`,
