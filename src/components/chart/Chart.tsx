@@ -26,7 +26,7 @@ import { ChartLayers } from './layers/ChartLayers';
 import { CrosshairLayer } from './layers/CrosshairLayer';
 
 /** Keeps the button clear of the tags that extend from the price axis into the plot. */
-const LATEST_BUTTON_INSET = 36;
+const LATEST_BUTTON_INSET = 40;
 
 interface ChartProps extends CrosshairListeners {
   data: ChartData;
@@ -82,8 +82,11 @@ export function Chart(props: ChartProps): ReactNode {
   }
 
   return (
-    <View testID={`chart-${data.timeframe}`} style={[styles.absolute, size]}>
-      <View style={size} {...accessibilityProps}>
+    <View
+      testID={`chart-${data.timeframe}`}
+      style={[styles.absolute, { width: layout.width, height: layout.height }]}
+    >
+      <View style={StyleSheet.absoluteFill} {...accessibilityProps}>
         <ChartLayers frame={frame} layers={layers} levels={levels} crosshair={crosshairGeometry} />
         <TouchSurface viewportGesture={viewportGesture} crosshairGesture={crosshairGesture} />
       </View>

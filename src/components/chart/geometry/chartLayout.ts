@@ -17,6 +17,9 @@ export const TIME_AXIS_HEIGHT = 24;
 
 /** Axes for "97,000" and "100,000" are equally wide, so a change of timeframe moves nothing. */
 const MIN_AXIS_CHARACTER_COUNT = 7;
+/** Below these, the paddings would leave a pane no room for its values. */
+const MIN_PLOT_WIDTH = 80;
+const MIN_HEIGHT = 160;
 const RSI_HEIGHT_RATIO = 0.2;
 const MIN_RSI_HEIGHT = 58;
 const MAX_RSI_HEIGHT = 130;
@@ -30,6 +33,9 @@ export interface Size {
   width: number;
   height: number;
 }
+
+export const PANE_NAMES = ['pricePane', 'rsiPane'] as const;
+export type PaneName = (typeof PANE_NAMES)[number];
 
 /** From top to bottom: the price pane with volume at its foot, the RSI pane, and the time axis. */
 export interface ChartLayout extends Size {
@@ -63,14 +69,22 @@ function getAxisWidth(data: ChartData, locale: Locale): number {
   return Math.ceil(getTextWidth(characterCount)) + 2 * (TAG_PADDING + TAG_MARGIN);
 }
 
+/**
+ * The layout has whole dimensions, because a native `Svg` truncates its own. It exceeds a `size`
+ * that is too small for the panes.
+ */
 export function createChartLayout(size: Size, data: ChartData, locale: Locale): ChartLayout {
-  const rsiBottom = size.height - TIME_AXIS_HEIGHT;
-  const rsiHeight = clampValue(size.height * RSI_HEIGHT_RATIO, MIN_RSI_HEIGHT, MAX_RSI_HEIGHT);
+  const axisWidth = getAxisWidth(data, locale);
+  const plotWidth = Math.max(MIN_PLOT_WIDTH, Math.floor(size.width) - axisWidth);
+  const height = Math.max(MIN_HEIGHT, Math.floor(size.height));
+  const rsiBottom = height - TIME_AXIS_HEIGHT;
+  const rsiHeight = clampValue(height * RSI_HEIGHT_RATIO, MIN_RSI_HEIGHT, MAX_RSI_HEIGHT);
   const rsiTop = Math.round(rsiBottom - rsiHeight);
   const volumeTop = rsiTop * (1 - VOLUME_HEIGHT_RATIO);
   return {
-    ...size,
-    plotWidth: size.width - getAxisWidth(data, locale),
+    width: plotWidth + axisWidth,
+    height,
+    plotWidth,
     pricePane: { top: 0, bottom: rsiTop },
     rsiPane: { top: rsiTop, bottom: rsiBottom },
     priceArea: { top: PRICE_PADDING, bottom: volumeTop - PRICE_PADDING },

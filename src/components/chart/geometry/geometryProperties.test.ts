@@ -32,6 +32,8 @@ const crashCandles = createFlatCandles(
 const numberBetween = (min: number, max: number) =>
   fc.integer({ min: min * 1000, max: max * 1000 }).map((thousandths) => thousandths / 1000);
 
+const lengthArbitrary = fc.oneof(fc.nat(200), fc.nat(1300));
+
 /** A chart of any history and size, after any pinch, pan and hold. */
 const chartArbitrary = fc
   .record({
@@ -42,7 +44,7 @@ const chartArbitrary = fc
     ),
     candleCount: fc.oneof(fc.constantFrom(1, 77, 78), fc.integer({ min: 1, max: 120 })),
     timeframe: fc.constantFrom(...TIMEFRAMES),
-    size: fc.record({ width: numberBetween(270, 1300), height: numberBetween(170, 1100) }),
+    size: fc.record({ width: lengthArbitrary, height: lengthArbitrary }),
     zoomScale: numberBetween(0.2, 5),
     panRatio: numberBetween(0, 3),
     touch: fc.record({ x: numberBetween(0, 400), y: numberBetween(0, 400) }),
@@ -82,6 +84,16 @@ test('every path has finite coordinates', () => {
       ];
 
       expect(JSON.stringify(paths)).not.toMatch(/NaN|Infinity|null/);
+    }),
+  );
+});
+
+test('every scale has a positive length', () => {
+  fc.assert(
+    fc.property(chartArbitrary, ({ frame: { indexScale, priceScale, volumeScale, rsiScale } }) => {
+      const heights = [priceScale, volumeScale, rsiScale].map(({ top, bottom }) => bottom - top);
+
+      expect(Math.min(indexScale.slotWidth, ...heights)).toBeGreaterThan(0);
     }),
   );
 });

@@ -2,6 +2,7 @@ import type { Cross } from '../../../engine/analysis/cross';
 import type { DivergencePivots } from '../../../engine/analysis/divergence';
 import type { TrendDirection } from '../../../engine/userData';
 import type { ChartFrame } from './chartFrame';
+import type { PaneName } from './chartLayout';
 import { buildCircle, buildPolygon, buildPolyline, formatPoint } from './pathCommands';
 import { getBarX, getValueY } from './scales';
 import { getVisibleRange } from './viewport';
@@ -48,7 +49,7 @@ interface PivotPaths {
 export function buildDivergencePaths(
   { indexScale, priceScale, rsiScale }: ChartFrame,
   { first, second }: DivergencePivots,
-): Record<'pricePane' | 'rsiPane', PivotPaths> {
+): Record<PaneName, PivotPaths> {
   function connectPivots(firstY: number, secondY: number): PivotPaths {
     const firstX = getBarX(indexScale, first.index);
     const secondX = getBarX(indexScale, second.index);

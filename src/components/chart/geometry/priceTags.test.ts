@@ -31,10 +31,11 @@ test('an alert just below the last price has its tag directly below the price’
 });
 
 test('of the alerts outside the pane, only the nearest on each side has a tag', () => {
-  const alertTags = getTags({ alertTargets: [1000, 10, 900, 20] }).slice(1);
+  const tags = getTags({ alertTargets: [1000, 10, 900, 20] });
 
-  expect(alertTags).toMatchObject([
+  expect(tags).toMatchObject([
     { price: 900, overflow: 'above' },
+    { price: 150, overflow: null },
     { price: 20, overflow: 'below' },
   ]);
 });
@@ -47,4 +48,17 @@ test('tags above the pane stack down from its top edge, highest first', () => {
     { price: 800, y: 28 },
     { price: 700, y: 47 },
   ]);
+});
+
+test('an alert above a last price at the top of the pane keeps its tag above the price’s tag', () => {
+  expect(getTags({ livePrice: 200, alertTargets: [201] })).toMatchObject([
+    { price: 201, y: 9 },
+    { price: 200, y: 28 },
+  ]);
+});
+
+test('of many alerts, the five nearest to the last price have a tag', () => {
+  const tags = getTags({ alertTargets: [105, 120, 130, 140, 160, 170, 190] });
+
+  expect(tags.map(({ price }) => price)).toEqual([170, 160, 150, 140, 130, 120]);
 });

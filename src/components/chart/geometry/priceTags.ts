@@ -6,8 +6,8 @@ import { TAG_HEIGHT } from './chartLayout';
 import { getValueY, type VerticalBounds } from './scales';
 
 const STACKED_TAG_DISTANCE = TAG_HEIGHT + 1;
-/** The positions that a displaced tag tries, in tag distances towards its own price. */
-const STACK_STEPS = [1, 2, -1, -2];
+/** More tags would hide the axis. A level without a tag still has its line. */
+const MAX_TAG_COUNT = 6;
 
 /** The prices that are drawn as horizontal lines with a tag on the axis. */
 export interface PriceLevels {
@@ -63,43 +63,49 @@ export function createPriceTag(
   };
 }
 
-/** Returns tags by priority. Of the alerts outside the pane, only the nearest on each side has one. */
+/**
+ * Returns the tags by priority: the last price, the average price, then the alerts from the nearest
+ * to the farthest. Of the alerts outside the pane, only the nearest on each side has one.
+ */
 export function createLevelTags(frame: ChartFrame, levels: PriceLevels): PriceTag[] {
   const { livePrice, alertTargets, averagePrice } = levels;
   const lastCandle = frame.data.candles.at(-1)!;
+  const lastPrice = livePrice ?? lastCandle.close;
   const lastPriceKind = getCandleDirection(lastCandle) === 'bull' ? 'risingPrice' : 'fallingPrice';
-  const alertTags = sort(new Set(alertTargets)).map((target) =>
-    createPriceTag(frame, 'alert', target),
+  const alertTags = sort(new Set(alertTargets), (target) => Math.abs(target - lastPrice)).map(
+    (target) => createPriceTag(frame, 'alert', target),
   );
-  const tags = [
-    createPriceTag(frame, lastPriceKind, livePrice ?? lastCandle.close),
-    ...alertTags.filter(({ overflow }) => overflow === null),
+  return [
+    createPriceTag(frame, lastPriceKind, lastPrice),
     ...(averagePrice === null ? [] : [createPriceTag(frame, 'average', averagePrice)]),
+    ...alertTags.filter(({ overflow }) => overflow === null),
     ...alertTags.filter(({ overflow }) => overflow === 'above').slice(0, 1),
-    ...alertTags.filter(({ overflow }) => overflow === 'below').slice(-1),
+    ...alertTags.filter(({ overflow }) => overflow === 'below').slice(0, 1),
   ];
-  // The farthest price outside the pane takes the edge, so that stacked tags stay in price order.
-  return sort(tags, ({ overflow, lineY, y }) => (overflow ? -Math.abs(lineY - y) : -Infinity));
 }
 
 /**
- * Moves each tag that overlaps an earlier one next to it, on the side of its own price where there
- * is room. A tag with no room on either side is omitted.
+ * Returns as many of `tags` as fit, from the highest price to the lowest, moved so that none overlap.
+ * The first of `tags` moves only when the others have no room between it and an edge of `pane`.
  */
 export function stackTags(tags: readonly PriceTag[], pane: VerticalBounds): PriceTag[] {
-  const stackedTags: PriceTag[] = [];
-  const findOverlap = (y: number): PriceTag | undefined =>
-    stackedTags.find((stackedTag) => isOverlapping(stackedTag, { y }));
+  const capacity = Math.floor((pane.bottom - pane.top) / STACKED_TAG_DISTANCE);
+  const sortedTags = sort(tags.slice(0, Math.min(capacity, MAX_TAG_COUNT)), ({ price }) => -price);
+  const yCoordinates = sortedTags.map(({ y }, index) =>
+    clampTagY(y, {
+      top: pane.top + index * STACKED_TAG_DISTANCE,
+      bottom: pane.bottom - (sortedTags.length - 1 - index) * STACKED_TAG_DISTANCE,
+    }),
+  );
 
-  for (const tag of tags) {
-    const neighbor = findOverlap(tag.y);
-    const offset =
-      neighbor && tag.price < neighbor.price ? STACKED_TAG_DISTANCE : -STACKED_TAG_DISTANCE;
-    const candidates = neighbor ? STACK_STEPS.map((step) => neighbor.y + step * offset) : [tag.y];
-    const y = candidates.find(
-      (candidate) => clampTagY(candidate, pane) === candidate && !findOverlap(candidate),
-    );
-    if (y !== undefined) stackedTags.push({ ...tag, y });
+  const anchorIndex = sortedTags.indexOf(tags[0]!);
+  for (let index = anchorIndex - 1; index >= 0; index--) {
+    const maxY = yCoordinates[index + 1]! - STACKED_TAG_DISTANCE;
+    yCoordinates[index] = Math.min(yCoordinates[index]!, maxY);
   }
-  return stackedTags;
+  for (let index = anchorIndex + 1; index < sortedTags.length; index++) {
+    const minY = yCoordinates[index - 1]! + STACKED_TAG_DISTANCE;
+    yCoordinates[index] = Math.max(yCoordinates[index]!, minY);
+  }
+  return sortedTags.map((tag, index) => ({ ...tag, y: yCoordinates[index]! }));
 }

@@ -1,9 +1,9 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { ChartFrame } from '../geometry/chartFrame';
 import { buildHorizontalLines } from '../geometry/pathCommands';
 import type { PriceTag, PriceTagKind } from '../geometry/priceTags';
-import { Pane, Stroke } from './svgPrimitives';
+import { Stroke } from './svgPrimitives';
 
 const LAST_PRICE_DASH_PATTERN = [1.5, 3];
 const LEVEL_DASH_PATTERN = [5, 4];
@@ -14,19 +14,17 @@ interface LevelLinesProps {
 }
 
 /** Horizontal lines at the last price, the active alerts and the average purchase price. */
-export const LevelLines = memo(function LevelLines({ frame, tags }: LevelLinesProps): ReactNode {
-  const { plotWidth, pricePane } = frame.layout;
-
+export function LevelLines({ frame, tags }: LevelLinesProps): ReactNode {
   function buildLines(kind: PriceTagKind): string {
     const visibleTags = tags.filter((tag) => tag.kind === kind && tag.overflow === null);
     return buildHorizontalLines(
       visibleTags.map(({ lineY }) => lineY),
-      plotWidth,
+      frame.layout.plotWidth,
     );
   }
 
   return (
-    <Pane width={plotWidth} bounds={pricePane}>
+    <>
       <Stroke path={buildLines('average')} color="textMuted" dashPattern={LEVEL_DASH_PATTERN} />
       <Stroke path={buildLines('alert')} color="accent" dashPattern={LEVEL_DASH_PATTERN} />
       <Stroke path={buildLines('risingPrice')} color="gain" dashPattern={LAST_PRICE_DASH_PATTERN} />
@@ -35,6 +33,6 @@ export const LevelLines = memo(function LevelLines({ frame, tags }: LevelLinesPr
         color="loss"
         dashPattern={LAST_PRICE_DASH_PATTERN}
       />
-    </Pane>
+    </>
   );
-});
+}

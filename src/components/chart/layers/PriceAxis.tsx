@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TONES, type ColorName } from '../../../theme/colors';
@@ -11,14 +11,13 @@ import { getPriceAxisContent } from '../geometry/axisContent';
 import type { ChartFrame } from '../geometry/chartFrame';
 import {
   formatAxisPrice,
-  LABEL_HEIGHT,
   TAG_HEIGHT,
   TAG_MARGIN,
   TAG_PADDING,
   TAG_RADIUS,
 } from '../geometry/chartLayout';
 import type { PriceTag, PriceTagKind } from '../geometry/priceTags';
-import { AxisText } from './AxisText';
+import { AxisText, TickLabel } from './AxisText';
 
 const TAG_COLORS: Record<PriceTagKind, { foreground: ColorName; background: ColorName }> = {
   risingPrice: { foreground: 'surface', background: 'gain' },
@@ -32,14 +31,14 @@ const OVERFLOW_ARROWS = { above: '↑', below: '↓' };
 /** Each bell is an SVG, so a limit keeps the element count independent of the alert count. */
 const MAX_BELL_COUNT = 2;
 
-interface TagRowProps {
+interface TagRowProps extends PriceTag {
   frame: ChartFrame;
-  tag: PriceTag;
   hasBell: boolean;
 }
 
 /** A tag fills the axis. Its bell, caption and arrow extend it into the plot. */
-function TagRow({ frame: { data, layout }, tag, hasBell }: TagRowProps): ReactNode {
+const TagRow = memo(function TagRow({ frame, hasBell, ...tag }: TagRowProps): ReactNode {
+  const { data, layout } = frame;
   const { colors } = useTheme();
   const locale = useLocale();
   const { foreground, background } = TAG_COLORS[tag.kind];
@@ -61,7 +60,7 @@ function TagRow({ frame: { data, layout }, tag, hasBell }: TagRowProps): ReactNo
       </AxisText>
     </View>
   );
-}
+});
 
 interface PriceAxisProps {
   frame: ChartFrame;
@@ -76,22 +75,16 @@ export function PriceAxis({ frame, levelTags, crosshairTag }: PriceAxisProps): R
   return (
     <>
       {labels.map(({ label, y }, index) => (
-        <AxisText
-          key={index}
-          style={[styles.label, { left: labelLeft, top: y - LABEL_HEIGHT / 2 }]}
-        >
-          {label}
-        </AxisText>
+        <TickLabel key={index} label={label} left={labelLeft} y={y} />
       ))}
       {tags.map((tag, index) => (
-        <TagRow key={index} frame={frame} tag={tag} hasBell={tagsWithBell.includes(tag)} />
+        <TagRow key={index} {...tag} frame={frame} hasBell={tagsWithBell.includes(tag)} />
       ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute' },
   tag: {
     position: 'absolute',
     right: TAG_MARGIN,

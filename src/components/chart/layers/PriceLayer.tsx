@@ -1,4 +1,4 @@
-import { Fragment, memo, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { G } from 'react-native-svg';
 
 import { TREND_DIRECTIONS } from '../../../engine/userData';
@@ -7,7 +7,7 @@ import type { ChartFrame } from '../geometry/chartFrame';
 import type { LayerVisibility } from '../geometry/layerVisibility';
 import { buildCloudPaths, buildLinePath } from '../geometry/linePaths';
 import { buildCrossMarkers } from '../geometry/markerPaths';
-import { Fill, Pane, Stroke } from './svgPrimitives';
+import { Fill, Stroke } from './svgPrimitives';
 import { CANDLE_COLORS, SIGNAL_COLORS } from './trendColors';
 
 const CLOUD_FILL_OPACITY = 0.15;
@@ -96,15 +96,15 @@ interface PriceLayerProps {
   layers: LayerVisibility;
 }
 
-export const PriceLayer = memo(function PriceLayer({ frame, layers }: PriceLayerProps): ReactNode {
+export function PriceLayer({ frame, layers }: PriceLayerProps): ReactNode {
   return (
-    <Pane width={frame.layout.plotWidth} bounds={frame.layout.pricePane}>
+    <>
       {layers.cloud && <Cloud frame={frame} />}
       {layers.laggingSpan && <IndicatorLine frame={frame} name="laggingSpan" />}
       {layers.kijun && <IndicatorLine frame={frame} name="kijun" />}
       {layers.tenkan && <IndicatorLine frame={frame} name="tenkan" />}
       <CandlesWithVolume frame={frame} />
       {layers.crosses && <CrossMarkers frame={frame} />}
-    </Pane>
+    </>
   );
-});
+}

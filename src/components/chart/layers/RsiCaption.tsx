@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TrendDirection } from '../../../engine/userData';
@@ -17,7 +17,11 @@ interface RsiCaptionProps {
   divergenceType: TrendDirection | undefined;
 }
 
-export function RsiCaption({ layout, rsi, divergenceType }: RsiCaptionProps): ReactNode {
+export const RsiCaption = memo(function RsiCaption({
+  layout,
+  rsi,
+  divergenceType,
+}: RsiCaptionProps): ReactNode {
   const locale = useLocale();
   return (
     <View style={[styles.row, { top: layout.rsiPane.top, width: layout.plotWidth }]}>
@@ -29,7 +33,7 @@ export function RsiCaption({ layout, rsi, divergenceType }: RsiCaptionProps): Re
       <AxisText color="rsi">RSI 14 · {formatNumber(rsi, locale, { maxDecimals: 2 })}</AxisText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { G } from 'react-native-svg';
 
 import { RSI_OVERBOUGHT, RSI_OVERSOLD } from '../../../engine/indicators/rsi';
@@ -6,19 +6,19 @@ import type { ChartFrame } from '../geometry/chartFrame';
 import { buildLinePath } from '../geometry/linePaths';
 import { buildHorizontalBand, buildHorizontalLines } from '../geometry/pathCommands';
 import { getValueY } from '../geometry/scales';
-import { Fill, Pane, Stroke } from './svgPrimitives';
+import { Fill, Stroke } from './svgPrimitives';
 
 const BAND_FILL_OPACITY = 0.08;
 const BAND_EDGE_OPACITY = 0.4;
 const BAND_DASH_PATTERN = [3, 3];
 const LINE_WIDTH = 1.5;
 
-export const RsiLayer = memo(function RsiLayer({ frame }: { frame: ChartFrame }): ReactNode {
+export function RsiLayer({ frame }: { frame: ChartFrame }): ReactNode {
   const { data, layout, indexScale, rsiScale } = frame;
   const overboughtY = getValueY(rsiScale, RSI_OVERBOUGHT);
   const oversoldY = getValueY(rsiScale, RSI_OVERSOLD);
   return (
-    <Pane width={layout.plotWidth} bounds={layout.rsiPane}>
+    <>
       <Fill
         path={buildHorizontalBand(overboughtY, oversoldY, layout.plotWidth)}
         color="rsi"
@@ -37,6 +37,6 @@ export const RsiLayer = memo(function RsiLayer({ frame }: { frame: ChartFrame })
           width={LINE_WIDTH}
         />
       </G>
-    </Pane>
+    </>
   );
-});
+}

@@ -4,15 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { getTimeAxisLabels } from '../geometry/axisContent';
 import type { ChartFrame } from '../geometry/chartFrame';
-import {
-  getTextWidth,
-  LABEL_HEIGHT,
-  TAG_HEIGHT,
-  TAG_RADIUS,
-  TIME_AXIS_HEIGHT,
-} from '../geometry/chartLayout';
+import { getTextWidth, TAG_HEIGHT, TAG_RADIUS, TIME_AXIS_HEIGHT } from '../geometry/chartLayout';
 import type { TimeTag } from '../geometry/crosshair';
-import { AxisText } from './AxisText';
+import { AxisText, TickLabel } from './AxisText';
 
 interface TimeAxisProps {
   frame: ChartFrame;
@@ -24,12 +18,12 @@ export function TimeAxis({ frame, crosshairTag: tag }: TimeAxisProps): ReactNode
   return (
     <>
       {getTimeAxisLabels(frame, tag).map(({ barIndex, x, label }) => (
-        <AxisText
+        <TickLabel
           key={barIndex}
-          style={[styles.label, { left: x - getTextWidth(label.length) / 2 }]}
-        >
-          {label}
-        </AxisText>
+          label={label}
+          left={x - getTextWidth(label.length) / 2}
+          y={frame.layout.height - TIME_AXIS_HEIGHT / 2}
+        />
       ))}
       {tag && (
         <View
@@ -47,7 +41,6 @@ export function TimeAxis({ frame, crosshairTag: tag }: TimeAxisProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', bottom: (TIME_AXIS_HEIGHT - LABEL_HEIGHT) / 2 },
   tag: {
     position: 'absolute',
     bottom: (TIME_AXIS_HEIGHT - TAG_HEIGHT) / 2,
