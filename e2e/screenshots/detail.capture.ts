@@ -7,6 +7,9 @@ captureStates('Detail chart', async (page, captureState) => {
   const chart = page.getByTestId('chart-1h');
   await openDetail(page, 'BTC/USDT');
   await chart.waitFor();
+  await captureState('detail-hint');
+
+  await tapButton(page, 'Got it');
   await captureState('detail');
 
   await holdAndDrag(page, await getPointIn(chart, 0.3, 0.2));
@@ -39,6 +42,19 @@ captureStates('Detail full screen', async (page, captureState) => {
   await holdAndDrag(page, await getPointIn(page.getByTestId('chart-1h'), 0.3, 0.3));
   await captureState('detail-full-screen-crosshair');
 });
+
+captureStates(
+  'Detail on a phone in landscape',
+  async (page, captureState) => {
+    await openDetail(page, 'BTC/USDT');
+    await captureState('detail');
+
+    await tapButton(page, 'Full screen');
+    await holdAndDrag(page, await getPointIn(page.getByTestId('chart-1h'), 0.3, 0.3));
+    await captureState('detail-full-screen-crosshair');
+  },
+  [{ width: 844, height: 390 }],
+);
 
 captureStates('Detail limited data', async (page, captureState) => {
   await openDetail(page, 'SPY');

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -34,6 +34,18 @@ export async function renderDetail(
   const app = await renderApp(services, windowSize);
   await pressButton(new RegExp(`^${instrumentId},`));
   return app;
+}
+
+/** Taps a notification, which opens the BTC/USDT chart with the crosshair on `crosshairTime`. */
+export async function tapNotification(
+  services: FakeServices,
+  crosshairTime: number,
+  timeframe: Timeframe = '1h',
+) {
+  act(() =>
+    services.notifier.tapNotification({ instrumentId: 'BTC/USDT', timeframe, crosshairTime }),
+  );
+  await advanceTime();
 }
 
 export function withinChart(timeframe: Timeframe = '1h') {

@@ -1,12 +1,14 @@
-import { useCallback, useDeferredValue, type ReactNode, type RefObject } from 'react';
+import { useCallback, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSeries } from '../../state/hooks/useSeries';
 import { spacing } from '../../theme/layout';
 import { AnalysisPanel } from './analysis/AnalysisPanel';
-import { CachedChartBanner, ChartErrorView } from './chart/ChartProblemViews';
+import { ChartBanner } from './chart/ChartBanner';
+import { ChartErrorView } from './chart/ChartProblemViews';
 import type { Detail } from './useDetail';
+import { useReplayTime } from './useReplayTime';
 
 interface ChartAnalysisProps {
   detail: Detail;
@@ -16,11 +18,10 @@ interface ChartAnalysisProps {
 
 /** The analysis of the selected chart at the candle under the crosshair, or why it failed to load. */
 export function ChartAnalysis({ detail, scrollViewRef }: ChartAnalysisProps): ReactNode {
-  const { instrument, timeframe, selectedCandle, actions, createAlert } = detail;
+  const { instrument, timeframe, crosshair, actions, createAlert } = detail;
   const { series, errorKind } = useSeries(instrument.id, timeframe);
   const isMotionReduced = useReducedMotion();
-  // Deferred, so that rendering the panel never delays the readout during a drag.
-  const replayTime = useDeferredValue(selectedCandle?.openTime ?? null);
+  const replayTime = useReplayTime(crosshair);
 
   const exitReplay = useCallback(() => actions.selectChart(timeframe), [actions, timeframe]);
   const showOnChart = useCallback(
@@ -34,13 +35,7 @@ export function ChartAnalysis({ detail, scrollViewRef }: ChartAnalysisProps): Re
   if (!series && errorKind) return <ChartErrorView instrument={instrument} errorKind={errorKind} />;
   return (
     <View style={styles.column}>
-      {series && errorKind && (
-        <CachedChartBanner
-          instrument={instrument}
-          errorKind={errorKind}
-          fetchedAt={series.fetchedAt}
-        />
-      )}
+      <ChartBanner detail={detail} />
       <AnalysisPanel
         instrument={instrument}
         timeframe={timeframe}

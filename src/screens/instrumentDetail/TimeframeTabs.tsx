@@ -9,9 +9,7 @@ import {
   TIMEFRAME_LABELS,
   TIMEFRAME_SPOKEN_LABELS,
 } from '../../format/labels';
-import { useStoreSelector } from '../../state/hooks/useStoreSelector';
-import { getAnalysis, getSeriesEntry } from '../../state/market/seriesEntry';
-import { useStores } from '../../state/StoresProvider';
+import { useCloudPositions } from '../../state/hooks/useCloudPositions';
 import type { Detail } from './useDetail';
 
 /** Returns the accessible name of a timeframe's tab: "1 hour, Above cloud". */
@@ -33,14 +31,9 @@ const CloudTabs = memo(function CloudTabs({
   value,
   onChange,
 }: CloudTabsProps): ReactNode {
-  const cloudPositions = useStoreSelector(useStores().series, (entries) =>
-    timeframes.map(
-      (timeframe) =>
-        getAnalysis(getSeriesEntry(entries, instrumentId, timeframe).series)?.cloudPosition,
-    ),
-  );
-  const segments = timeframes.map((timeframe, index) => {
-    const position = cloudPositions[index] ?? null;
+  const cloudPositions = useCloudPositions(instrumentId);
+  const segments = timeframes.map((timeframe) => {
+    const position = cloudPositions[timeframe] ?? null;
     return {
       value: timeframe,
       label: TIMEFRAME_LABELS[timeframe],

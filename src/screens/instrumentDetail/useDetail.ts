@@ -1,4 +1,4 @@
-import { useMemo, useReducer, useState, type Dispatch } from 'react';
+import { useMemo, useReducer, type Dispatch } from 'react';
 
 import {
   findCandleIndex,
@@ -87,19 +87,13 @@ function useSelectedCandle(
   );
 }
 
+/** `params` sets only the initial state: a notification always opens a new screen. */
 export function useDetail(instrument: Instrument, params: StackRoutes['InstrumentDetail']): Detail {
   const scoreTimeframe = useSetting('scoreTimeframe');
   const [state, dispatch] = useReducer(reduceDetailState, params, ({ timeframe, crosshairTime }) =>
     createDetailState(timeframe ?? scoreTimeframe, crosshairTime),
   );
   const actions = useMemo(() => bindActions(dispatch), []);
-
-  // A notification can navigate to the screen while it is open.
-  const [appliedParams, setAppliedParams] = useState(params);
-  if (params !== appliedParams) {
-    setAppliedParams(params);
-    actions.selectChart(params.timeframe ?? state.timeframe, params.crosshairTime);
-  }
 
   const availableTimeframes = useAvailableTimeframes(instrument, state.timeframe);
   const timeframe = availableTimeframes.includes(state.timeframe) ? state.timeframe : '1h';

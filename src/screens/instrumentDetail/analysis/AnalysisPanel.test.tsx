@@ -1,40 +1,21 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { alignClosedCandles, ANALYSIS_CASES } from '../../../../test/fixtures/candles';
-import { buildPosition, type UserDataOverrides } from '../../../../test/fixtures/userData';
-import { createWatchlistServices } from '../../../../test/support/marketsSteps';
+import { buildPosition } from '../../../../test/fixtures/userData';
+import {
+  createChartServices,
+  tapNotification,
+  renderDetail,
+} from '../../../../test/support/chartSteps';
 import { advanceTime, pressButton, renderApp } from '../../../../test/support/renderApp';
-import type { Candle } from '../../../engine/candle';
 
-function getCaseCandles(caseName: string) {
-  return alignClosedCandles(ANALYSIS_CASES.find(({ name }) => name === caseName)!.candles, '1h');
-}
+/** The default candles: score 87, a cross 9 bars ago, and Kijun at 72,802.035. */
+const UPTREND_CANDLES = alignClosedCandles(ANALYSIS_CASES[0].candles, '1h');
+const DIVERGENCE_CANDLES = ANALYSIS_CASES[1].candles;
 
-/** Score 87, a cross 9 bars ago, and Kijun at 72,802.035. The last candle opens on Jan 9, 08:00. */
-const UPTREND_CANDLES = getCaseCandles('uptrend after a bullish cross');
-const DIVERGENCE_CANDLES = getCaseCandles('downtrend with a bullish divergence');
-
-function createChartServices(candles: Candle[], userData?: UserDataOverrides) {
-  const services = createWatchlistServices(['BTC/USDT'], userData);
-  services.market.setPrice('BTC/USDT', candles.at(-1)!.close);
-  services.market.setCandles('BTC/USDT', '1h', candles);
-  return services;
-}
-
-async function openAnalysis(services = createChartServices(UPTREND_CANDLES)) {
-  const app = await renderApp(services);
-  await pressButton(/^BTC\/USDT, /);
-  return app;
-}
-
-/** A notification is the way to put the crosshair on an exact candle without a gesture. */
 async function openReplay(candleIndex: number) {
-  const { services } = await renderApp(createChartServices(UPTREND_CANDLES));
-  const crosshairTime = UPTREND_CANDLES[candleIndex]!.openTime;
-  act(() =>
-    services.notifier.tapNotification({ instrumentId: 'BTC/USDT', timeframe: '1h', crosshairTime }),
-  );
-  await advanceTime();
+  const { services } = await renderApp(createChartServices());
+  await tapNotification(services, UPTREND_CANDLES[candleIndex]!.openTime);
 }
 
 function getLabels(pattern: RegExp): string[] {
@@ -43,24 +24,24 @@ function getLabels(pattern: RegExp): string[] {
 
 describe('the summary', () => {
   test('it compares the trend with the other timeframes', async () => {
-    await openAnalysis();
+    await renderDetail();
 
     expect(screen.getByText(/The trend is also up on 5M, 4H and 1D\.$/i)).toBeOnTheScreen();
   });
 
   test('it mentions a live price that has crossed Kijun since the close', async () => {
-    const services = createChartServices(UPTREND_CANDLES);
+    const services = createChartServices();
     services.market.setPrice('BTC/USDT', 72_000);
 
-    await openAnalysis(services);
+    await renderDetail(services);
 
     expect(screen.getByText(/Since the close, price has moved below Kijun\./)).toBeOnTheScreen();
   });
 
   test('it does not treat a cached price as live', async () => {
-    const services = createChartServices(UPTREND_CANDLES);
+    const services = createChartServices();
     services.market.setPrice('BTC/USDT', 72_000);
-    await openAnalysis(services);
+    await renderDetail(services);
 
     services.market.disconnectNetwork();
     await advanceTime(60_000);
@@ -70,7 +51,7 @@ describe('the summary', () => {
 });
 
 test('the listed terms add up to the score of 87', async () => {
-  await openAnalysis();
+  await renderDetail();
 
   expect(getLabels(/ points$/)).toEqual([
     'Every score starts at: 50 points',
@@ -84,7 +65,7 @@ test('the listed terms add up to the score of 87', async () => {
 
 describe('the sheet of an item', () => {
   test('it states what the item says now, above its explanation and figure', async () => {
-    await openAnalysis();
+    await renderDetail();
 
     await pressButton(/^Price vs Kijun, /);
 
@@ -94,7 +75,7 @@ describe('the sheet of an item', () => {
   });
 
   test('it shows the calculation on request', async () => {
-    await openAnalysis();
+    await renderDetail();
     await pressButton(/^Price vs Kijun, /);
 
     await pressButton('How it is calculated');
@@ -103,7 +84,7 @@ describe('the sheet of an item', () => {
   });
 
   test('an item without a candle has no "Show on chart"', async () => {
-    await openAnalysis();
+    await renderDetail();
 
     await pressButton(/^RSI divergence, None/);
 
@@ -111,7 +92,7 @@ describe('the sheet of an item', () => {
   });
 
   test('"Show on chart" replays the candle of the cross', async () => {
-    await openAnalysis();
+    await renderDetail();
     await pressButton(/^Last cross, /);
 
     await pressButton('Show on chart');
@@ -120,7 +101,7 @@ describe('the sheet of an item', () => {
   });
 
   test('"Show on chart" replays a candle at which the divergence is known', async () => {
-    await openAnalysis(createChartServices(DIVERGENCE_CANDLES));
+    await renderDetail(createChartServices({ candles: DIVERGENCE_CANDLES }));
     await pressButton(/^RSI divergence, /);
 
     await pressButton('Show on chart');
@@ -174,7 +155,7 @@ describe('replay', () => {
 
 describe('levels to watch', () => {
   test('the bell sets an alert at exactly the price shown', async () => {
-    const { stores } = await openAnalysis();
+    const { stores } = await renderDetail();
 
     await pressButton('Alert me at Kijun');
 
@@ -184,7 +165,7 @@ describe('levels to watch', () => {
   });
 
   test('a level with an alert says so', async () => {
-    await openAnalysis();
+    await renderDetail();
 
     await pressButton('Alert me at Cloud top');
 
@@ -196,7 +177,7 @@ describe('positions', () => {
   const positions = [buildPosition({ quantity: 0.5, avgPrice: 50_000, broker: 'Main' })];
 
   test('a position opens in its editor', async () => {
-    await openAnalysis(createChartServices(UPTREND_CANDLES, { positions }));
+    await renderDetail(createChartServices({ positions }));
 
     await pressButton(/^BTC\/USDT position, /);
 
@@ -206,13 +187,13 @@ describe('positions', () => {
   test('hidden amounts hide the quantity', async () => {
     const settings = { hideAmounts: true };
 
-    await openAnalysis(createChartServices(UPTREND_CANDLES, { positions, settings }));
+    await renderDetail(createChartServices({ positions, settings }));
 
     expect(screen.getByText('•••• at 50,000.00')).toBeOnTheScreen();
   });
 
   test('without a position, the panel offers to record one', async () => {
-    await openAnalysis();
+    await renderDetail();
 
     await pressButton('Record a position');
 
@@ -222,26 +203,26 @@ describe('positions', () => {
 
 describe('without an analysis', () => {
   test('the first load shows a skeleton', async () => {
-    const services = createChartServices(UPTREND_CANDLES);
+    const services = createChartServices();
     services.market.delaySource('binance', 5000);
 
-    await openAnalysis(services);
+    await renderDetail(services);
 
     expect(screen.getByLabelText('Loading the analysis')).toBeOnTheScreen();
   });
 
   test('a short history shows its candle count and no score', async () => {
-    await openAnalysis(createChartServices(UPTREND_CANDLES.slice(-41)));
+    await renderDetail(createChartServices({ candles: UPTREND_CANDLES.slice(-41) }));
 
     expect(screen.getByText('1H · 41 of 78 candles')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Score, / })).toBeNull();
   });
 
   test('a failed first load ends the skeleton', async () => {
-    const services = createChartServices(UPTREND_CANDLES);
+    const services = createChartServices();
     services.market.disconnectNetwork();
 
-    await openAnalysis(services);
+    await renderDetail(services);
 
     expect(screen.queryByLabelText('Loading the analysis')).toBeNull();
   });

@@ -11,8 +11,8 @@ import { WrappingRow } from '../../../components/WrappingRow';
 import type { AnalysisResult } from '../../../engine/analysis/analyzeCandles';
 import { formatLevels, type Level } from '../../../format/levels';
 import { usePrice } from '../../../state/hooks/usePrice';
-import { useUserData } from '../../../state/hooks/useUserData';
 import { spacing } from '../../../theme/layout';
+import { useAlertTargets } from '../useAlertTargets';
 
 interface LevelRowProps {
   level: Level;
@@ -66,11 +66,7 @@ export const LevelsSection = memo(function LevelsSection({
 }: LevelsSectionProps): ReactNode {
   const locale = useLocale();
   const priceView = usePrice(instrumentId);
-  const alertTargets = useUserData(({ alerts }) =>
-    alerts
-      .filter((alert) => alert.instrumentId === instrumentId && alert.state === 'active')
-      .map((alert) => alert.target),
-  );
+  const alertTargets = useAlertTargets(instrumentId);
   return (
     <ListSection title={title}>
       {formatLevels(analysis, priceView, locale).map((level) => (

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { findCandleIndex, getChartData } from '../../../components/chart/geometry/chartData';
 import { useLocale } from '../../../components/LocaleProvider';
 import { analyzeCandles, type AnalysisResult } from '../../../engine/analysis/analyzeCandles';
 import type { Candle } from '../../../engine/candle';
@@ -11,7 +12,7 @@ import { useSeries } from '../../../state/hooks/useSeries';
 export interface AnalysisSelection {
   instrument: Instrument;
   timeframe: Timeframe;
-  /** Open time of the candle to analyse. Null, the last closed and the forming candle mean now. */
+  /** A time in the candle to analyse. Null, the last closed and the forming candle mean now. */
   replayTime: number | null;
 }
 
@@ -32,17 +33,18 @@ export function useAnalysisView({
   const locale = useLocale();
   const { series, analysis: currentAnalysis } = useSeries(instrument.id, timeframe);
   const hasSessionGaps = instrument.kind === 'stock';
+  const data = getChartData(series);
+  const replayIndex = data && replayTime !== null ? findCandleIndex(data, replayTime) : null;
 
   return useMemo(() => {
     if (!series) return null;
     const { closedCandles } = series;
-    const replayIndex = closedCandles.findIndex((candle) => candle.openTime === replayTime);
-    const isReplay = replayIndex !== -1 && replayIndex < closedCandles.length - 1;
+    const isReplay = replayIndex !== null && replayIndex < closedCandles.length - 1;
     const candles = isReplay ? closedCandles.slice(0, replayIndex + 1) : closedCandles;
     return {
       candles,
       analysis: isReplay ? analyzeCandles(candles) : currentAnalysis,
       context: { timeframe, hasSessionGaps, isReplay, locale },
     };
-  }, [series, currentAnalysis, replayTime, timeframe, hasSessionGaps, locale]);
+  }, [series, currentAnalysis, replayIndex, timeframe, hasSessionGaps, locale]);
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { CloudDot } from '../../../components/CloudDot';
@@ -15,25 +15,34 @@ import { formatPercent } from '../../../format/numbers';
 import { useSeries } from '../../../state/hooks/useSeries';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { useAnalysisView, type AnalysisSelection } from '../analysis/useAnalysisView';
 import { describeTimeframe } from '../TimeframeTabs';
 import type { Detail } from '../useDetail';
+import { useMeasuredSize } from '../useMeasuredSize';
+import { useReplayTime } from '../useReplayTime';
 import { TimeframeChart } from './TimeframeChart';
 
-interface ChartCardHeaderProps {
-  instrumentId: string;
-  timeframe: Timeframe;
+const ESTIMATED_SIZE = { width: 390, height: 360 };
+/** In a narrower card, the ATR would truncate the cloud position. */
+const MIN_WIDTH_WITH_ATR = 300;
+
+interface ChartCardHeaderProps extends AnalysisSelection {
   isSelected: boolean;
+  showsAtr: boolean;
   onSelect: (timeframe: Timeframe) => void;
 }
 
+/** Describes the candle that the chart's crosshair marks, or else the last closed one. */
 const ChartCardHeader = memo(function ChartCardHeader({
-  instrumentId,
-  timeframe,
   isSelected,
+  showsAtr,
   onSelect,
+  ...selection
 }: ChartCardHeaderProps): ReactNode {
+  const { instrument, timeframe } = selection;
   const locale = useLocale();
-  const { series, analysis } = useSeries(instrumentId, timeframe);
+  const { series } = useSeries(instrument.id, timeframe);
+  const analysis = useAnalysisView(selection)?.analysis;
   const position = analysis?.cloudPosition ?? null;
   const isEmpty = series !== null && getLatestCandle(series) === null;
   return (
@@ -50,17 +59,15 @@ const ChartCardHeader = memo(function ChartCardHeader({
       <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.position}>
         {position ? CLOUD_POSITION_LABELS[position] : series && !isEmpty && SHORT_HISTORY_TITLE}
       </Text>
-      {analysis && (
-        <>
-          <Text variant="numberCaption" color="textMuted">
-            <Text variant="caption" color="textMuted">
-              ATR{' '}
-            </Text>
-            {formatPercent(analysis.atrPct, locale, { isSigned: false })}
+      {analysis && showsAtr && (
+        <Text variant="numberCaption" color="textMuted">
+          <Text variant="caption" color="textMuted">
+            ATR{' '}
           </Text>
-          <Pill label={`Score ${analysis.score}`} tone="accent" />
-        </>
+          {formatPercent(analysis.atrPct, locale, { isSigned: false })}
+        </Text>
       )}
+      {analysis && <Pill label={`Score ${analysis.score}`} tone="accent" />}
     </PressableScale>
   );
 });
@@ -74,14 +81,19 @@ export function ChartCard({
   timeframe: Timeframe;
 }): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [{ width }, measuredViewProps] = useMeasuredSize(ESTIMATED_SIZE);
+  const replayTime = useReplayTime(detail.crosshair);
   const isSelected = timeframe === detail.timeframe;
   return (
-    <View style={styles.cell}>
+    <View {...measuredViewProps} style={styles.cell}>
       <Card isPadded={false} style={styles.cell}>
         <ChartCardHeader
-          instrumentId={detail.instrument.id}
+          instrument={detail.instrument}
           timeframe={timeframe}
+          replayTime={replayTime}
           isSelected={isSelected}
+          showsAtr={width >= MIN_WIDTH_WITH_ATR * fontScale}
           onSelect={detail.actions.selectChart}
         />
         <TimeframeChart detail={detail} timeframe={timeframe} />

@@ -4,15 +4,12 @@ import type { PriceLevels } from '../../../components/chart/geometry/priceTags';
 import { mergeLots, type Lot } from '../../../engine/portfolio/lot';
 import { usePrice } from '../../../state/hooks/usePrice';
 import { useUserData } from '../../../state/hooks/useUserData';
+import { useAlertTargets } from '../useAlertTargets';
 
 export function usePriceLevels(instrumentId: string): PriceLevels {
   const { status, price } = usePrice(instrumentId);
   const livePrice = status === 'live' ? price : null;
-  const alertTargets = useUserData(({ alerts }) =>
-    alerts
-      .filter((alert) => alert.instrumentId === instrumentId && alert.state === 'active')
-      .map(({ target }) => target),
-  );
+  const alertTargets = useAlertTargets(instrumentId);
   const averagePrice = useUserData(({ positions }) => {
     const lots: Lot[] = positions.filter((position) => position.instrumentId === instrumentId);
     return lots.length === 0 ? null : lots.reduce(mergeLots).avgPrice;

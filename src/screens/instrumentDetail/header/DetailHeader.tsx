@@ -17,7 +17,9 @@ import { useStores } from '../../../state/StoresProvider';
 import { spacing } from '../../../theme/layout';
 import { useActionRunner } from '../../shared/useActionRunner';
 import type { Detail } from '../useDetail';
+import { useIsWideWindow } from '../useIsWideWindow';
 import { InstrumentTitle } from './InstrumentTitle';
+import { KeyFigures } from './KeyFigures';
 
 const FavouriteToggle = memo(function FavouriteToggle({
   instrument,
@@ -39,37 +41,48 @@ const FavouriteToggle = memo(function FavouriteToggle({
 interface DetailHeaderProps extends PropsWithChildren {
   detail: Detail;
   /** True once the price has scrolled out of view. The caption then repeats it. */
-  isScrolled?: boolean;
+  isPriceHidden?: boolean;
 }
 
 function useCaption(
   { instrument, timeframe, selectedCandle }: Detail,
-  isScrolled: boolean,
+  isPriceHidden: boolean,
 ): string | undefined {
   const locale = useLocale();
   const { price, tickSize } = usePrice(instrument.id);
-  const suffix = ` · ${TIMEFRAME_LABELS[timeframe]}`;
-  if (selectedCandle) return formatCandleTime(selectedCandle.openTime, timeframe, locale) + suffix;
-  return isScrolled ? formatPrice(price, locale, tickSize) + suffix : undefined;
+  const timeframeLabel = TIMEFRAME_LABELS[timeframe];
+  if (selectedCandle) {
+    const { data, index, openTime } = selectedCandle;
+    // Says why the readout has no indicator values.
+    const suffix = index === data.closedCandles.length ? 'forming' : timeframeLabel;
+    return `${formatCandleTime(openTime, timeframe, locale)} · ${suffix}`;
+  }
+  return isPriceHidden && price !== null
+    ? `${formatPrice(price, locale, tickSize)} · ${timeframeLabel}`
+    : undefined;
 }
 
-/** Children fill the space between the title and the buttons. */
+/** In a wide window it includes the figures. Children come between those and the buttons. */
 export function DetailHeader({
   detail,
-  isScrolled = false,
+  isPriceHidden = false,
   children,
 }: DetailHeaderProps): ReactNode {
   const { instrument, timeframe, crosshair, isFullScreen, actions, createAlert } = detail;
   const navigation = useNavigation();
-  const caption = useCaption(detail, isScrolled);
+  const isWide = useIsWideWindow();
+  const caption = useCaption(detail, isPriceHidden);
   const crosshairPrice = crosshair && detail.selectedCandle ? crosshair.price : null;
   return (
     <View style={styles.header}>
       <BackButton onPress={isFullScreen ? actions.toggleFullScreen : () => navigation.goBack()} />
-      <View style={[styles.title, Boolean(children) && styles.titleBesideContent]}>
+      <View style={[styles.title, isWide && styles.titleBesideFigures]}>
         <InstrumentTitle instrument={instrument} timeframe={timeframe} caption={caption} />
       </View>
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.spacer, isWide && styles.figures]}>
+        {isWide && <KeyFigures detail={detail} />}
+      </View>
+      {children}
       <View style={styles.actions}>
         <FavouriteToggle instrument={instrument} />
         <IconButton
@@ -91,8 +104,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   title: { flexShrink: 1, marginHorizontal: spacing.sm, flexDirection: 'row' },
-  // Fits a candle's time, so the content beside it does not move with the crosshair.
-  titleBesideContent: { minWidth: 196 },
-  content: { flex: 1, paddingVertical: spacing.xs },
+  // Fits a candle's time, so the figures do not move with the crosshair.
+  titleBesideFigures: { width: 208 },
+  spacer: { flex: 1 },
+  figures: { paddingVertical: spacing.xs, paddingRight: spacing.md },
   actions: { flexDirection: 'row', gap: spacing.xs, marginRight: -2 },
 });

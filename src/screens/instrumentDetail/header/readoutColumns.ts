@@ -21,7 +21,7 @@ export function getReadoutColumns(
 ): ReadoutField[][] {
   const { open, high, low, close, volume } = data.candles[index]!;
   const formatLine = (line: 'tenkan' | 'kijun' | 'spanA' | 'spanB'): string =>
-    formatPrice(data[line][index] ?? null, locale);
+    formatPrice(data[line][index] ?? null, locale, tickSize);
 
   const candleFields = [
     { label: 'Open', value: formatPrice(open, locale, tickSize) },

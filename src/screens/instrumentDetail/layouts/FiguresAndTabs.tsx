@@ -5,12 +5,15 @@ import { spacing } from '../../../theme/layout';
 import { KeyFigures } from '../header/KeyFigures';
 import { TimeframeTabs } from '../TimeframeTabs';
 import type { Detail } from '../useDetail';
+import { useIsWideWindow } from '../useIsWideWindow';
 
-/** The block between the header and a single chart. */
+/** The block above a single chart. In a wide window, the header and the chart panel hold its parts. */
 export function FiguresAndTabs({ detail }: { detail: Detail }): ReactNode {
+  const isWide = useIsWideWindow();
+  if (isWide && !detail.hasLoadFailed) return null;
   return (
     <View style={styles.block}>
-      <KeyFigures detail={detail} />
+      {!isWide && <KeyFigures detail={detail} />}
       <TimeframeTabs detail={detail} />
     </View>
   );

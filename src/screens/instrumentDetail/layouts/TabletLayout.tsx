@@ -12,11 +12,14 @@ import { ChartAnalysis } from '../ChartAnalysis';
 import { DetailHeader } from '../header/DetailHeader';
 import { KeyFigures } from '../header/KeyFigures';
 import type { Detail } from '../useDetail';
+import { useIsWideWindow } from '../useIsWideWindow';
 
 const GRID_ROWS = [TIMEFRAMES.slice(0, 2), TIMEFRAMES.slice(2)];
 const SIDE_COLUMN_WIDTH = 348;
-/** In a narrower window a side column would leave each chart under 300 dp, so it goes below. */
+/** In a narrower portrait window the charts need the whole width, so the analysis goes below. */
 const MIN_SIDE_COLUMN_WINDOW_WIDTH = 1000;
+/** From this width the toolbar fits in the header, beside the figures. */
+const MIN_HEADER_TOOLBAR_WINDOW_WIDTH = 1100;
 
 function ChartGrid({ detail }: { detail: Detail }): ReactNode {
   return (
@@ -34,25 +37,26 @@ function ChartGrid({ detail }: { detail: Detail }): ReactNode {
 
 export function TabletLayout({ detail }: { detail: Detail }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
-  const isWide = useWindowDimensions().width >= MIN_SIDE_COLUMN_WINDOW_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isWide = useIsWideWindow();
   const hasAnySeries = useStoreSelector(useStores().series, (entries) =>
     TIMEFRAMES.some((timeframe) => getSeriesEntry(entries, detail.instrument.id, timeframe).series),
   );
   // With nothing to draw, the error takes the whole screen.
   const hasGrid = hasAnySeries || !detail.hasLoadFailed;
-  const hasSideColumn = hasGrid && isWide;
+  const hasSideColumn = hasGrid && (width > height || width >= MIN_SIDE_COLUMN_WINDOW_WIDTH);
+  const isToolbarInHeader = width >= MIN_HEADER_TOOLBAR_WINDOW_WIDTH;
+  const toolbar = hasGrid && <ChartToolbar detail={detail} />;
 
   return (
     <>
-      <DetailHeader detail={detail}>
-        <View style={styles.headerContent}>
-          <View style={styles.figures}>
-            <KeyFigures detail={detail} />
-          </View>
-          {hasSideColumn && <ChartToolbar detail={detail} />}
+      <DetailHeader detail={detail}>{isToolbarInHeader && toolbar}</DetailHeader>
+      {!isWide && (
+        <View style={styles.figures}>
+          <KeyFigures detail={detail} />
         </View>
-      </DetailHeader>
-      {hasGrid && !isWide && <ChartToolbar detail={detail} />}
+      )}
+      {!isToolbarInHeader && toolbar}
       <View style={[styles.body, { flexDirection: hasSideColumn ? 'row' : 'column' }]}>
         {hasGrid && <ChartGrid detail={detail} />}
         <View style={hasSideColumn ? styles.sideColumn : styles.fullWidthColumn}>
@@ -66,12 +70,11 @@ export function TabletLayout({ detail }: { detail: Detail }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  headerContent: { flexDirection: 'row', alignItems: 'center' },
-  figures: { flex: 1, paddingRight: spacing.lg },
+  figures: { paddingHorizontal: spacing.lg },
   body: { flex: 1, columnGap: spacing.md, paddingHorizontal: spacing.lg },
   grid: { flex: 2, gap: spacing.md, paddingBottom: spacing.md },
   gridRow: { flex: 1, flexDirection: 'row', gap: spacing.md },
-  sideColumn: { width: SIDE_COLUMN_WIDTH },
+  sideColumn: { width: SIDE_COLUMN_WIDTH, maxWidth: '38%' },
   fullWidthColumn: { flex: 1 },
   analysis: { flexGrow: 1, paddingBottom: spacing.md },
 });

@@ -4,11 +4,9 @@ import * as Haptics from 'expo-haptics';
 import { BackHandler, Platform } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { HOUR_MS, SECOND_MS } from '../../src/engine/timeframe';
-import { InstrumentDetailScreen } from '../../src/screens/instrumentDetail/InstrumentDetailScreen';
-import { ANALYSIS_CASES } from '../fixtures/candles';
-import { START_TIME } from '../fixtures/time';
-import { buildAlert, buildPosition } from '../fixtures/userData';
+import { ANALYSIS_CASES } from '../../../../test/fixtures/candles';
+import { START_TIME } from '../../../../test/fixtures/time';
+import { buildAlert, buildPosition } from '../../../../test/fixtures/userData';
 import {
   createChartServices,
   getVisiblePeriod,
@@ -18,16 +16,16 @@ import {
   renderDetail,
   tapChart,
   withinChart,
-} from '../support/chartSteps';
-import { createWatchlistServices } from '../support/marketsSteps';
+} from '../../../../test/support/chartSteps';
+import { createWatchlistServices } from '../../../../test/support/marketsSteps';
 import {
   advanceTime,
   pressButton,
   pressElement,
-  renderApp,
   resizeWindow,
   TABLET_WINDOW,
-} from '../support/renderApp';
+} from '../../../../test/support/renderApp';
+import { HOUR_MS, SECOND_MS } from '../../../engine/timeframe';
 
 // One mock counts the ticks of both platforms.
 jest.mock('expo-haptics', () => {
@@ -94,6 +92,14 @@ describe('the crosshair', () => {
     await holdChart([HOLD_POINT]);
 
     expect(screen.getByText('1H · candle of Jan 8, 09:00')).toBeOnTheScreen();
+  });
+
+  test('on the forming candle, the header says that it is forming', async () => {
+    await renderDetail(createWatchlistServices(['BTC/USDT']));
+
+    await holdChart([{ x: 300, y: 100 }]);
+
+    expect(screen.getByText('Jan 9, 09:00 · forming')).toBeOnTheScreen();
   });
 
   test('a tap clears it', async () => {
@@ -176,34 +182,6 @@ describe('the viewport', () => {
 
     expect(getVisiblePeriod()).toBe('Jan 5, 14:00 to Jan 8, 14:00');
     expect(withinChart().getByTestId('time-tag')).toHaveTextContent('Jan 6, 12:00');
-  });
-});
-
-describe('route parameters', () => {
-  /** Outside the default viewport. A tag without an arrow shows that its candle is in view. */
-  const params = {
-    instrumentId: 'BTC/USDT',
-    timeframe: '4h',
-    crosshairTime: Date.UTC(2026, 11, 20, 10, 30),
-  } as const;
-
-  test('they open the timeframe, scrolled to the crosshair’s candle', async () => {
-    const services = createChartServices();
-    services.notifier.tapNotification(params);
-
-    await renderApp(services);
-    await advanceTime();
-
-    expect(withinChart('4h').getByTestId('time-tag')).toHaveTextContent('Dec 20, 08:00');
-  });
-
-  test('they apply when they change while the screen is open', async () => {
-    await renderDetail();
-
-    act(() => screen.UNSAFE_getByType(InstrumentDetailScreen).props.navigation.setParams(params));
-    await advanceTime();
-
-    expect(withinChart('4h').getByTestId('time-tag')).toHaveTextContent('Dec 20, 08:00');
   });
 });
 
