@@ -11,6 +11,14 @@ beforeEach(() => {
   jest.useFakeTimers({ now: START_TIME });
 });
 
+// The preset's mock of this native module lacks Android's `performHapticsAsync`.
+globalThis.expo.modules.ExpoHaptics = {
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+  performHapticsAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+};
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
