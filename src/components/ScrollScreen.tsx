@@ -42,5 +42,5 @@ export function ScrollScreen({ header, footer, children }: ScrollScreenProps): R
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
