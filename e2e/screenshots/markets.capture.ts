@@ -40,15 +40,15 @@ captureStates('markets failures', async (page, captureState) => {
   await getButton(page, /^BTC\/USDT, .*fallback/).waitFor();
   await captureState('markets-fallback');
 
-  await tapDevControls(page, 'Binance', 'Coinbase', 'Delisted');
-  await getButton(page, /^ETH\/USD, .*Not trading/).waitFor();
-  await captureState('markets-not-trading');
-
-  await tapDevControls(page, 'Kraken', 'Region block');
+  await tapDevControls(page, 'Binance', 'Coinbase', 'Kraken');
   await page.getByText('Coinbase isn’t available in your region').waitFor();
   await captureState('markets-source-failure');
 
-  await tapDevControls(page, 'Coinbase', 'Kraken', 'US stock', 'Rejected key');
+  await tapDevControls(page, 'Kraken', 'Delisted');
+  await getButton(page, /^ETH\/USD, .*Not trading/).waitFor();
+  await captureState('markets-not-trading');
+
+  await tapDevControls(page, 'Coinbase', 'Rejected key', 'US stock');
   await getButton(page, 'Update key').waitFor();
   await captureState('markets-key-needed');
 
