@@ -1,6 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -8,7 +7,6 @@ import { FormError } from '../../components/form/FormError';
 import { getInstrumentId, type InstrumentDraft } from '../../engine/instrument';
 import { addInstrument } from '../../state/actions/instrumentActions';
 import { useStores } from '../../state/StoresProvider';
-import { spacing } from '../../theme/layout';
 import { useSubmission } from '../shared/useSubmission';
 import { useCompletion } from './useCompletion';
 
@@ -35,17 +33,17 @@ export function AddFooter({ draft, isWatched, isListFull }: AddFooterProps): Rea
 
   if (isWatched) {
     return (
-      <View style={{ gap: spacing.sm }}>
+      <>
         <Banner icon={Info} tone="accent" title={`${instrumentId} is already in your list.`} />
         <Button
           label={`${isForEditor ? 'Use' : 'Open'} ${instrumentId}`}
           onPress={() => closeWithWatched(instrumentId)}
         />
-      </View>
+      </>
     );
   }
   return (
-    <View style={{ gap: spacing.sm }}>
+    <>
       <FormError message={errorMessage} />
       <Button
         label={`Add ${instrumentId}`}
@@ -53,6 +51,6 @@ export function AddFooter({ draft, isWatched, isListFull }: AddFooterProps): Rea
         isDisabled={isListFull}
         onPress={() => submitAction(saveDraft)}
       />
-    </View>
+    </>
   );
 }

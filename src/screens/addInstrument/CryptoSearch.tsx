@@ -28,10 +28,10 @@ interface CryptoSearchProps {
   isSelectionWatched: boolean;
 }
 
-function ResultsSkeleton(): ReactNode {
+function ResultsSkeleton({ title }: { title?: string }): ReactNode {
   return (
     <View accessible aria-label="Loading pairs" aria-busy>
-      <ListSection>
+      <ListSection title={title}>
         {range(SKELETON_ROW_COUNT).map((rowIndex) => (
           <ListRow
             key={rowIndex}
@@ -46,10 +46,9 @@ function ResultsSkeleton(): ReactNode {
 
 function SearchOutcome({ query, search }: Pick<CryptoSearchProps, 'query' | 'search'>): ReactNode {
   const { isLoading, symbolsByExchange } = search.lists;
-  if (search.results.length > 0) {
-    return <PairResults search={search} title={query === '' ? 'Popular' : undefined} />;
-  }
-  if (isLoading) return <ResultsSkeleton />;
+  const title = query === '' ? 'Popular' : undefined;
+  if (search.results.length > 0) return <PairResults search={search} title={title} />;
+  if (isLoading) return <ResultsSkeleton title={title} />;
   if (query === '') return null;
 
   const searchedIds = EXCHANGE_IDS.filter((id) => symbolsByExchange[id]);
@@ -59,7 +58,7 @@ function SearchOutcome({ query, search }: Pick<CryptoSearchProps, 'query' | 'sea
       icon={SearchX}
       tone="neutral"
       title={`No pair matches “${query}”`}
-      message={`Tenki searched ${searchedNames}. Check the spelling, or try the coin’s code, such as BTC.`}
+      message={`Tenki searched ${searchedNames}. Try the coin’s code, such as BTC. For a share or an ETF, choose Stock.`}
     />
   );
 }
@@ -89,7 +88,7 @@ export function CryptoSearch({ query, search, isSelectionWatched }: CryptoSearch
         <SourceOptions
           exchangeIds={search.selectedPair.exchangeIds}
           selectedSource={search.draft.primarySource}
-          onSelect={search.chooseSource}
+          onSelect={search.setPreferredSource}
         />
       )}
       {isLoading && search.results.length > 0 && (

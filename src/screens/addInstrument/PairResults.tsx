@@ -48,10 +48,10 @@ function PairRow({ pair, isSelected, onPress }: PairRowProps): ReactNode {
   );
 }
 
-/** Keeps only the rows up to a chosen pair, so that its data sources come into view below. */
-function getVisiblePairs({ results, chosenPair }: PairSearch): readonly ListedPair[] {
-  if (!chosenPair) return results;
-  const endIndex = Math.max(COLLAPSED_ROW_COUNT, results.indexOf(chosenPair) + 1);
+/** Keeps only the rows up to a pressed pair, so that its data sources come into view below. */
+function getVisiblePairs({ results, pressedPair }: PairSearch): readonly ListedPair[] {
+  if (!pressedPair) return results;
+  const endIndex = Math.max(COLLAPSED_ROW_COUNT, results.indexOf(pressedPair) + 1);
   return results.slice(endIndex - COLLAPSED_ROW_COUNT, endIndex);
 }
 
@@ -72,12 +72,16 @@ export function PairResults({ search, title }: { search: PairSearch; title?: str
           isSelected={pair === search.selectedPair}
           onPress={() => {
             Keyboard.dismiss();
-            search.choosePair(pair.pairId);
+            search.setPressedPair(pair.pairId);
           }}
         />
       ))}
       {visiblePairs.length < search.results.length && (
-        <TextButton label="Show more" icon={ChevronDown} onPress={() => search.choosePair(null)} />
+        <TextButton
+          label="Show more"
+          icon={ChevronDown}
+          onPress={() => search.setPressedPair(null)}
+        />
       )}
     </ListSection>
   );

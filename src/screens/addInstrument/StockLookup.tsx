@@ -4,7 +4,6 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { LinkRow } from '../../components/list/LinkRow';
 import { ListSection } from '../../components/list/ListSection';
 import { OptionRow } from '../../components/list/OptionRow';
@@ -13,6 +12,7 @@ import { StatusView } from '../../components/StatusView';
 import { SymbolText } from '../../components/SymbolText';
 import { createStockDraft } from '../../engine/instrument';
 import type { StackNavigation } from '../../navigation/routes';
+import { IconTile } from '../shared/IconTile';
 import type { StockAccess } from './useStockAccess';
 
 const POPULAR_STOCKS = [
@@ -75,7 +75,7 @@ export function StockLookup({
       <ListSection>
         <LinkRow
           title="Stock data key"
-          leading={<Icon glyph={KeyRound} color="accent" />}
+          leading={<IconTile icon={KeyRound} />}
           onPress={openKeySettings}
         />
       </ListSection>

@@ -16,13 +16,12 @@ export interface PairSearch {
   lists: ReturnType<typeof useSymbolLists>;
   /** The matches of the query or, for an empty query, popular coins that are not watched yet. */
   results: readonly ListedPair[];
-  /** The result that the user tapped. */
-  chosenPair: ListedPair | null;
-  /** `chosenPair`, or else the pair that the query names exactly. */
+  pressedPair: ListedPair | null;
+  /** `pressedPair`, or else the pair that the query names exactly. */
   selectedPair: ListedPair | null;
   draft: InstrumentDraft | null;
-  choosePair: (pairId: string | null) => void;
-  chooseSource: (exchangeId: ExchangeId) => void;
+  setPressedPair: (pairId: string | null) => void;
+  setPreferredSource: (exchangeId: ExchangeId) => void;
 }
 
 /** Uses the first of `preferredSources` that lists `pair`, or else the first exchange that does. */
@@ -40,9 +39,9 @@ export function usePairSearch(
 ): PairSearch {
   const lists = useSymbolLists();
   const defaultSource = useSetting('defaultSource');
-  // A choice applies only to the query for which it was made.
-  const [choice, setChoice] = useState<{ query: string; pairId: string | null } | null>(null);
-  const [chosenSource, setChosenSource] = useState(defaultSource);
+  // A press applies only to the query whose results were shown.
+  const [lastPress, setLastPress] = useState<{ query: string; pairId: string | null } | null>(null);
+  const [preferredSource, setPreferredSource] = useState(defaultSource);
 
   const index = useMemo(
     () => buildSearchIndex(lists.symbolsByExchange, COIN_NAMES),
@@ -53,19 +52,19 @@ export function usePairSearch(
     [index, query, watchedInstruments],
   );
 
-  const chosenPairId = choice?.query === query ? choice.pairId : null;
-  const chosenPair = results.find(({ pairId }) => pairId === chosenPairId) ?? null;
+  const pressedPairId = lastPress?.query === query ? lastPress.pairId : null;
+  const pressedPair = results.find(({ pairId }) => pairId === pressedPairId) ?? null;
   const [firstResult] = results;
   const exactPair = firstResult && isExactPairQuery(query, firstResult) ? firstResult : null;
-  const selectedPair = chosenPair ?? exactPair;
+  const selectedPair = pressedPair ?? exactPair;
 
   return {
     lists,
     results,
-    chosenPair,
+    pressedPair,
     selectedPair,
-    draft: selectedPair && createPairDraft(selectedPair, [chosenSource, defaultSource]),
-    choosePair: (pairId) => setChoice({ query, pairId }),
-    chooseSource: setChosenSource,
+    draft: selectedPair && createPairDraft(selectedPair, [preferredSource, defaultSource]),
+    setPressedPair: (pairId) => setLastPress({ query, pairId }),
+    setPreferredSource,
   };
 }

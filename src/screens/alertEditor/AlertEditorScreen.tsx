@@ -12,10 +12,8 @@ import { formatAlertTitle } from '../../format/alertText';
 import type { StackScreenProps } from '../../navigation/routes';
 import { addAlert, disableAlert, editAlert } from '../../state/actions/alertActions';
 import { useStores } from '../../state/StoresProvider';
-import { playHaptic } from '../../theme/haptics';
 import { useAlertDeletion } from '../shared/useAlertDeletion';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
-import { useSubmission } from '../shared/useSubmission';
+import { useEditorSubmission } from '../shared/useEditorSubmission';
 import { AlertFields } from './AlertFields';
 import { AlertPreview } from './AlertPreview';
 import { AlertStateBanner } from './AlertStateBanner';
@@ -34,28 +32,12 @@ export function AlertEditorScreen({
     params?.alertId ? findAlert(stores.userData.getData(), params.alertId) : null,
   );
   const form = useAlertForm(alert, params);
-  const closeForm = useDiscardGuard(form.hasChanges);
-  const { isSubmitting, errorMessage, submitAction } = useSubmission();
+  const { isSubmitting, errorMessage, submitChange, submitDraft } = useEditorSubmission(form);
   const saveLabel = alert && alert.state !== 'active' ? 'Save and turn on' : 'Save';
-
-  function submitChange(writeChange: () => Promise<void>): void {
-    submitAction(async () => {
-      await writeChange();
-      playHaptic('success');
-      closeForm();
-    });
-  }
 
   async function saveDraft(draft: AlertDraft): Promise<void> {
     await (alert ? editAlert(stores, alert.id, draft) : addAlert(stores, draft));
     showToast({ message: `Alert set: ${formatAlertTitle(draft, locale)}` });
-  }
-
-  function handleSave(): void {
-    const { draft } = form;
-    form.showErrors();
-    if (draft) submitChange(() => saveDraft(draft));
-    else playHaptic('warning');
   }
 
   return (
@@ -69,7 +51,7 @@ export function AlertEditorScreen({
       footer={
         <>
           <FormError message={errorMessage} />
-          <Button label={saveLabel} isBusy={isSubmitting} onPress={handleSave} />
+          <Button label={saveLabel} isBusy={isSubmitting} onPress={() => submitDraft(saveDraft)} />
         </>
       }
     >

@@ -35,7 +35,6 @@ export function AlertFields({
       <TextField
         label="Target price"
         inputMode="decimal"
-        placeholder="0"
         value={values.targetText}
         error={errors.target}
         trailing={

@@ -8,7 +8,8 @@ import { useLocale } from '../../components/LocaleProvider';
 import { useNow } from '../../components/useNow';
 import { isTriggeredAlert } from '../../engine/alerts/events';
 import type { PriceAlert } from '../../engine/userData';
-import { formatCrossing } from '../../format/alertText';
+import { formatPrice } from '../../format/numbers';
+import { formatTimestamp } from '../../format/time';
 import type { StackNavigation } from '../../navigation/routes';
 import { getAlertChartTarget } from '../../notifications/notificationTargets';
 import { usePrice } from '../../state/hooks/usePrice';
@@ -20,15 +21,16 @@ export function AlertStateBanner({ alert }: { alert: PriceAlert }): ReactNode {
   const now = useNow();
   const { tickSize } = usePrice(alert.instrumentId);
 
-  if (alert.state === 'disabled')
+  if (alert.state === 'disabled') {
     return <Banner icon={BellOff} tone="neutral" title="This alert is off" />;
+  }
   if (!isTriggeredAlert(alert)) return null;
   return (
     <Banner
       icon={CircleCheck}
       tone="accent"
-      title="This alert has triggered"
-      message={formatCrossing(alert, tickSize, now, locale)}
+      title={`Triggered at ${formatPrice(alert.triggerPrice, locale, tickSize)}`}
+      message={`Around ${formatTimestamp(alert.triggeredAt, now, locale)}`}
       action={{
         label: 'Show on chart',
         onPress: () => navigation.navigate('InstrumentDetail', getAlertChartTarget(alert, now)),

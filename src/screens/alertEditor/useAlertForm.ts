@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
 import { useLocale } from '../../components/LocaleProvider';
+import type { AlertDraft } from '../../engine/alerts/alertEdits';
 import type { PriceAlert } from '../../engine/userData';
 import type { Locale } from '../../format/locale';
 import { formatDecimalInput } from '../../format/numbers';
 import type { StackRoutes } from '../../navigation/routes';
 import { usePrice, type PriceView } from '../../state/hooks/usePrice';
+import type { EditorForm } from '../shared/useEditorSubmission';
 import { validateAlertForm, type AlertFormResult, type AlertFormValues } from './alertForm';
 
 type EditorParams = StackRoutes['AlertEditor'];
@@ -13,13 +15,10 @@ type EditorParams = StackRoutes['AlertEditor'];
 /** The instrument is a route param instead, because Add Instrument returns its result as one. */
 type TargetValues = Omit<AlertFormValues, 'instrumentId'>;
 
-/** `errors` is empty until `showErrors` is called, so that half-typed input is not marked. */
-export interface AlertForm extends AlertFormResult {
+export interface AlertForm extends AlertFormResult, EditorForm<AlertDraft> {
   values: AlertFormValues;
   priceView: PriceView;
-  hasChanges: boolean;
   updateValues: (changes: Partial<TargetValues>) => void;
-  showErrors: () => void;
 }
 
 function createInitialValues(

@@ -20,6 +20,7 @@ import { fontFamily } from '../../theme/typography';
 import { useActionRunner } from '../shared/useActionRunner';
 import { useAlertDeletion } from '../shared/useAlertDeletion';
 import { formatAlertSubtitle } from './alertSubtitle';
+import { EventTitle } from './EventTitle';
 import { NewEventMarker } from './NewEventMarker';
 
 const STATE_PILLS: Record<PriceAlert['state'], { label: string; tone: Tone }> = {
@@ -32,12 +33,12 @@ function AlertTitle({ alert }: { alert: PriceAlert }): ReactNode {
   const locale = useLocale();
   const color = alert.state === 'disabled' ? 'textMuted' : 'text';
   return (
-    <Text variant="bodyStrong" color={color}>
+    <EventTitle color={color} trailing={<Pill {...STATE_PILLS[alert.state]} />}>
       {alert.instrumentId} {alert.direction}{' '}
       <Text variant="bodyStrong" color={color} style={{ fontFamily: fontFamily.mono }}>
         {formatExactNumber(alert.target, locale)}
       </Text>
-    </Text>
+    </EventTitle>
   );
 }
 
@@ -55,12 +56,11 @@ export const AlertRow = memo(function AlertRow({ alert, isNew }: AlertRowProps):
   const runAction = useActionRunner();
   const deleteAlert = useAlertDeletion();
 
-  const pill = STATE_PILLS[alert.state];
   const isNewlyTriggered = isNew && alert.state === 'triggered';
   const subtitle = formatAlertSubtitle(alert, priceView, now, locale);
   const labelPhrases = [
     formatAlertTitle(alert, locale),
-    pill.label,
+    STATE_PILLS[alert.state].label,
     subtitle,
     isNewlyTriggered && 'new',
   ];
@@ -83,9 +83,7 @@ export const AlertRow = memo(function AlertRow({ alert, isNew }: AlertRowProps):
         title={<AlertTitle alert={alert} />}
         subtitle={subtitle}
         onPress={() => navigation.navigate('AlertEditor', { alertId: alert.id })}
-      >
-        <Pill {...pill} />
-      </ListRow>
+      />
     </SwipeRow>
   );
 });

@@ -33,12 +33,12 @@ function AlertsHeader({ onAddAlert }: { onAddAlert: () => void }): ReactNode {
 }
 
 export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>): ReactNode {
-  const columnCount = useIsTablet() ? 2 : 1;
+  const isTablet = useIsTablet();
   const isEmpty = useUserData(isScreenEmpty);
   const openEditor = (): void => navigation.navigate('AlertEditor');
 
   return (
-    <Screen maxWidth={columnCount * MAX_COLUMN_WIDTH}>
+    <Screen maxWidth={isTablet ? undefined : MAX_COLUMN_WIDTH}>
       <AlertsHeader onAddAlert={openEditor} />
       <PermissionBanner isPermissionNeeded={!isEmpty} />
       {!isEmpty && <PriceFeedBanner />}

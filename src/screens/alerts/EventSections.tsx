@@ -27,8 +27,9 @@ export function EventSections(): ReactNode {
   const signalItems = useMemo(() => buildSignalItems(signals, newEventIds), [signals, newEventIds]);
   const showAllAlerts = (): void => setIsExpanded(true);
 
-  if (!isTablet)
+  if (!isTablet) {
     return <EventList items={[...alertItems, ...signalItems]} onShowAll={showAllAlerts} />;
+  }
   return (
     <View style={styles.columns}>
       <View style={styles.alertColumn}>

@@ -20,6 +20,7 @@ import { getSignalChartTarget } from '../../notifications/notificationTargets';
 import { TONES } from '../../theme/colors';
 import { radius } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
+import { EventTitle } from './EventTitle';
 import { NewEventMarker } from './NewEventMarker';
 
 const SIGNAL_ICONS: Record<SignalKind, Record<TrendDirection, IconGlyph>> = {
@@ -66,14 +67,20 @@ export const SignalRow = memo(function SignalRow({ signal, isNew }: SignalRowPro
           <SignalIcon signal={signal} />
         </NewEventMarker>
       }
-      title={`${instrumentId} · ${TIMEFRAME_LABELS[timeframe]}`}
+      title={
+        <EventTitle
+          trailing={
+            <Text variant="caption" color="textMuted">
+              {timestamp}
+            </Text>
+          }
+        >
+          {instrumentId} · {TIMEFRAME_LABELS[timeframe]}
+        </EventTitle>
+      }
       subtitle={description}
       onPress={() => navigation.navigate('InstrumentDetail', getSignalChartTarget(signal))}
-    >
-      <Text variant="caption" color="textMuted">
-        {timestamp}
-      </Text>
-    </ListRow>
+    />
   );
 });
 

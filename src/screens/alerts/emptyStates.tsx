@@ -2,17 +2,17 @@ import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon, type IconGlyph } from '../../components/Icon';
-import { StatusView } from '../../components/StatusView';
 import { Text } from '../../components/Text';
 import type { UserData } from '../../engine/userData';
 import { formatTimeframeList } from '../../format/alertText';
 import { useUserData } from '../../state/hooks/useUserData';
 import { spacing } from '../../theme/layout';
+import { EmptyState } from '../shared/EmptyState';
 
 const NO_ALERTS_TEXT = {
   title: 'No alerts yet',
@@ -22,11 +22,9 @@ const NO_ALERTS_TEXT = {
 /** The whole screen, without alerts, signals or favourites. */
 export function EmptyAlertsView({ onAddAlert }: { onAddAlert: () => void }): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.screen}>
-      <StatusView icon={Bell} {...NO_ALERTS_TEXT}>
-        <Button label="Add an alert" icon={Plus} onPress={onAddAlert} />
-      </StatusView>
-    </ScrollView>
+    <EmptyState icon={Bell} {...NO_ALERTS_TEXT}>
+      <Button label="Add an alert" icon={Plus} onPress={onAddAlert} />
+    </EmptyState>
   );
 }
 
@@ -68,6 +66,5 @@ export function EmptySignalSection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flexGrow: 1, paddingHorizontal: spacing.lg },
   section: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
 });

@@ -10,10 +10,8 @@ import { OptionRow } from '../../components/list/OptionRow';
 import { useSheet } from '../../components/sheet/SheetProvider';
 import { MARKET_SORTS, type MarketSort } from '../../engine/userData';
 import type { StackNavigation } from '../../navigation/routes';
-import { updateSettings } from '../../state/actions/settingsActions';
 import { useSetting } from '../../state/hooks/useUserData';
-import { useStores } from '../../state/StoresProvider';
-import { useActionRunner } from '../shared/useActionRunner';
+import { useSettingsUpdater } from '../shared/useSettingsUpdater';
 
 const SORT_TEXTS: Record<MarketSort, { title: string; subtitle: string }> = {
   manual: { title: 'My order', subtitle: 'As you arranged the list' },
@@ -22,14 +20,13 @@ const SORT_TEXTS: Record<MarketSort, { title: string; subtitle: string }> = {
 };
 
 function SortOptions({ onReorder }: { onReorder: () => void }): ReactNode {
-  const stores = useStores();
   const selectedSort = useSetting('marketSort');
   const { closeSheet } = useSheet();
-  const runAction = useActionRunner();
+  const saveSettings = useSettingsUpdater();
 
   function selectSort(marketSort: MarketSort): void {
     closeSheet();
-    runAction(() => updateSettings(stores, { marketSort }));
+    saveSettings({ marketSort });
   }
 
   return (

@@ -1,27 +1,25 @@
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { StatusView } from '../../components/StatusView';
 import { useSetting, useUserData } from '../../state/hooks/useUserData';
 import { spacing } from '../../theme/layout';
+import { EmptyState } from '../shared/EmptyState';
 import { ScoreTimeframeChip } from '../shared/ScoreTimeframeChip';
 import { MarketList } from './MarketList';
 import { SortChip } from './SortChip';
 
 function EmptyFavourites({ onShowAll }: { onShowAll: () => void }): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.emptyContent}>
-      <StatusView
-        icon={Star}
-        title="No favourites yet"
-        message="Tap the star on an instrument and Tenki tells you about its crosses, divergences and cloud breaks."
-      >
-        <Button label="Show all instruments" variant="secondary" onPress={onShowAll} />
-      </StatusView>
-    </ScrollView>
+    <EmptyState
+      icon={Star}
+      title="No favourites yet"
+      message="Tap the star on an instrument and Tenki tells you about its crosses, divergences and cloud breaks."
+    >
+      <Button label="Show all instruments" variant="secondary" onPress={onShowAll} />
+    </EmptyState>
   );
 }
 
@@ -67,5 +65,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   chips: { flexDirection: 'row', gap: 6 },
-  emptyContent: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

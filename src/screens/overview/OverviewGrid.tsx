@@ -41,7 +41,7 @@ export function OverviewGrid({ instruments }: { instruments: readonly Instrument
       testID="overview-grid"
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       // Transparent until it is measured, because the rows then change their height.
-      style={{ flex: 1, opacity: height === 0 ? 0 : 1 }}
+      style={[styles.grid, { opacity: height === 0 ? 0 : 1 }]}
     >
       <FlashList
         data={instruments}
@@ -56,6 +56,7 @@ export function OverviewGrid({ instruments }: { instruments: readonly Instrument
 }
 
 const styles = StyleSheet.create({
+  grid: { flex: 1, marginTop: CELL_MARGIN },
   content: { paddingHorizontal: GRID_PADDING },
   item: { paddingHorizontal: CELL_MARGIN, paddingBottom: 2 * CELL_MARGIN },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ASSET_FILTERS, type AssetFilter } from '../../engine/instrument';
 import { ASSET_FILTER_LABELS } from '../../format/labels';
-import { spacing } from '../../theme/layout';
 
 interface FilterChipsProps {
   selectedFilter: AssetFilter;
@@ -27,10 +26,5 @@ export function FilterChips({ selectedFilter, onSelect }: FilterChipsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -6,30 +6,30 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import type { StackNavigation } from '../../navigation/routes';
-import { updateSettings } from '../../state/actions/settingsActions';
-import { useSetting } from '../../state/hooks/useUserData';
-import { useStores } from '../../state/StoresProvider';
+import { useSetting, useUserData } from '../../state/hooks/useUserData';
 import { playHaptic } from '../../theme/haptics';
-import { useActionRunner } from '../shared/useActionRunner';
+import { useSettingsUpdater } from '../shared/useSettingsUpdater';
 
 export function PortfolioHeaderActions(): ReactNode {
   const navigation = useNavigation<StackNavigation>();
-  const stores = useStores();
-  const runAction = useActionRunner();
+  const saveSettings = useSettingsUpdater();
   const hideAmounts = useSetting('hideAmounts');
+  const hasPositions = useUserData((data) => data.positions.length > 0);
 
   function toggleAmounts(): void {
     playHaptic('selection');
-    runAction(() => updateSettings(stores, { hideAmounts: !hideAmounts }));
+    saveSettings({ hideAmounts: !hideAmounts });
   }
 
   return (
     <>
-      <IconButton
-        icon={hideAmounts ? EyeOff : Eye}
-        label={hideAmounts ? 'Show amounts' : 'Hide amounts'}
-        onPress={toggleAmounts}
-      />
+      {hasPositions && (
+        <IconButton
+          icon={hideAmounts ? EyeOff : Eye}
+          label={hideAmounts ? 'Show amounts' : 'Hide amounts'}
+          onPress={toggleAmounts}
+        />
+      )}
       <IconButton
         icon={Plus}
         label="Add position"

@@ -23,7 +23,7 @@ const renderRow: ListRenderItem<PositionListItem> = ({ item }) => <PositionListR
 
 interface PositionListProps {
   filter: AssetFilter;
-  header: ReactElement;
+  header?: ReactElement;
 }
 
 /** Reads no prices: each row reads its own, so a price change never re-renders the list. */

@@ -1,3 +1,4 @@
+import { min } from 'd3-array';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
@@ -23,24 +24,19 @@ function Note({ icon, text }: { icon: IconGlyph; text: string }): ReactNode {
   );
 }
 
-function CachedNote({ cachedAt }: { cachedAt: number }): ReactNode {
+/** Says when any of `totals` is stale. The screen's banner or the row gives the cause. */
+export function CachedNote({ totals }: { totals: readonly TotalView[] }): ReactNode {
   const now = useNow();
   const locale = useLocale();
+  const cachedAt = min(totals, (total) => total.cachedAt);
+  if (cachedAt === undefined) return null;
   const timestamp = formatTimestamp(cachedAt, now, locale);
   return <Note icon={History} text={`Uses cached prices, as of ${timestamp}.`} />;
 }
 
-/** Says when a total is stale or incomplete. The screen's banner or the row gives the cause. */
-export function TotalNotes({ total }: { total: TotalView }): ReactNode {
-  const { cachedAt, excludedCount, isLoading } = total;
-  return (
-    <>
-      {cachedAt !== null && <CachedNote cachedAt={cachedAt} />}
-      {excludedCount > 0 && !isLoading && (
-        <Note icon={CircleAlert} text={formatExcludedNote(excludedCount)} />
-      )}
-    </>
-  );
+export function ExcludedNote({ total }: { total: TotalView }): ReactNode {
+  if (total.excludedCount === 0 || total.isLoading) return null;
+  return <Note icon={CircleAlert} text={formatExcludedNote(total.excludedCount)} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,7 +9,7 @@ import { AllocationLegend } from './AllocationLegend';
 import { AllocationRing } from './AllocationRing';
 import { EmptyFilterCard } from './emptyStates';
 import { TotalFigures } from './TotalFigures';
-import { TotalNotes } from './TotalNotes';
+import { CachedNote, ExcludedNote } from './TotalNotes';
 import { useAllocation } from './useAllocation';
 import { useTotals, type TotalView } from './useTotals';
 
@@ -35,9 +35,10 @@ function CombinedCard({ totals }: { totals: readonly TotalView[] }): ReactNode {
         <Fragment key={total.currency}>
           {index > 0 && <Separator />}
           {index === 0 ? <LeadingTotal total={total} /> : <TotalFigures total={total} isCompact />}
-          <TotalNotes total={total} />
+          <ExcludedNote total={total} />
         </Fragment>
       ))}
+      <CachedNote totals={totals} />
     </Card>
   );
 }
@@ -47,7 +48,8 @@ function CurrencyCard({ total }: { total: TotalView }): ReactNode {
   return (
     <Card style={styles.card}>
       <TotalFigures total={total} />
-      <TotalNotes total={total} />
+      <ExcludedNote total={total} />
+      <CachedNote totals={[total]} />
       {total.holdings.length > 1 && (
         <View style={styles.allocation}>
           <AllocationRing slices={slices} size={LARGE_RING_SIZE} />

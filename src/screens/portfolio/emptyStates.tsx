@@ -2,32 +2,30 @@ import { useNavigation } from '@react-navigation/native';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { StatusView } from '../../components/StatusView';
 import { Text } from '../../components/Text';
 import type { AssetFilter } from '../../engine/instrument';
 import type { StackNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/layout';
+import { EmptyState } from '../shared/EmptyState';
 
 export function EmptyPortfolio(): ReactNode {
   const navigation = useNavigation<StackNavigation>();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <StatusView
-        icon={ChartPie}
-        title="Track what you hold"
-        message="Enter what you bought and what you paid to see your profit and loss. It all stays on this device."
-      >
-        <Button
-          label="Record your first position"
-          icon={Plus}
-          onPress={() => navigation.navigate('PositionEditor')}
-        />
-      </StatusView>
-    </ScrollView>
+    <EmptyState
+      icon={ChartPie}
+      title="Track what you hold"
+      message="Enter what you bought and what you paid to see your profit and loss. It all stays on this device."
+    >
+      <Button
+        label="Record your first position"
+        icon={Plus}
+        onPress={() => navigation.navigate('PositionEditor')}
+      />
+    </EmptyState>
   );
 }
 
@@ -53,6 +51,5 @@ export function EmptyFilterCard({ filter }: { filter: AssetFilter }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   card: { gap: spacing.xs, paddingTop: spacing.xxl, paddingBottom: spacing.xl },
 });

@@ -1,20 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useToast } from '../../components/Toast';
-import { findPosition } from '../../engine/portfolio/positions';
+import { findPosition, type PositionDraft } from '../../engine/portfolio/positions';
 import type { Position } from '../../engine/userData';
 import type { StackScreenProps } from '../../navigation/routes';
 import { deletePosition, savePosition } from '../../state/actions/positionActions';
 import { useStores } from '../../state/StoresProvider';
-import { playHaptic } from '../../theme/haptics';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useEditorSubmission } from '../shared/useEditorSubmission';
 import { usePositionDeleteConfirmation } from '../shared/usePositionDeleteConfirmation';
-import { useSubmission } from '../shared/useSubmission';
 import { PositionFields } from './PositionFields';
 import { usePositionForm } from './usePositionForm';
 
@@ -30,34 +27,20 @@ export function PositionEditorScreen({
     params?.positionId ? findPosition(stores.userData.getData(), params.positionId) : null,
   );
   const form = usePositionForm(position, params);
-  const closeForm = useDiscardGuard(form.hasChanges);
-  const { isSubmitting, errorMessage, submitAction } = useSubmission();
+  const { isSubmitting, errorMessage, submitChange, submitDraft } = useEditorSubmission(form);
   const hasFieldErrors = Object.values(form.errors).some(Boolean);
 
-  function submitChange(writeChange: () => Promise<void>, successMessage: string): void {
-    submitAction(async () => {
-      await writeChange();
-      playHaptic('success');
-      closeForm();
-      showToast({ message: successMessage });
+  async function saveDraft(draft: PositionDraft): Promise<void> {
+    await savePosition(stores, draft, position?.id);
+    showToast({ message: 'Position saved' });
+  }
+
+  async function requestDeletion(storedPosition: Position): Promise<void> {
+    if (!(await confirmDeletion(storedPosition))) return;
+    submitChange(async () => {
+      await deletePosition(stores, storedPosition.id);
+      showToast({ message: 'Position deleted' });
     });
-  }
-
-  function handleSave(): void {
-    const { draft } = form;
-    Keyboard.dismiss();
-    if (draft) {
-      submitChange(() => savePosition(stores, draft, position?.id), 'Position saved');
-    } else {
-      playHaptic('warning');
-      form.showErrors();
-    }
-  }
-
-  async function handleDelete(storedPosition: Position): Promise<void> {
-    if (await confirmDeletion(storedPosition)) {
-      submitChange(() => deletePosition(stores, storedPosition.id), 'Position deleted');
-    }
   }
 
   return (
@@ -71,7 +54,7 @@ export function PositionEditorScreen({
       footer={
         <>
           <FormError message={hasFieldErrors ? 'Check the marked fields.' : errorMessage} />
-          <Button label="Save" isBusy={isSubmitting} onPress={handleSave} />
+          <Button label="Save" isBusy={isSubmitting} onPress={() => submitDraft(saveDraft)} />
         </>
       }
     >
@@ -84,7 +67,7 @@ export function PositionEditorScreen({
         <Button
           label="Delete position"
           variant="destructiveLink"
-          onPress={() => void handleDelete(position)}
+          onPress={() => void requestDeletion(position)}
         />
       )}
     </ScrollScreen>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useLocale } from '../../components/LocaleProvider';
+import type { PositionDraft } from '../../engine/portfolio/positions';
 import type { Position } from '../../engine/userData';
 import {
   createPositionFormValues,
@@ -11,13 +12,11 @@ import {
 } from '../../format/positionForm';
 import type { StackRoutes } from '../../navigation/routes';
 import { useInstrument } from '../../state/hooks/useUserData';
+import type { EditorForm } from '../shared/useEditorSubmission';
 
-/** `errors` is empty until `showErrors` is called, so that half-typed input is not marked. */
-export interface PositionForm extends PositionFormResult {
+export interface PositionForm extends PositionFormResult, EditorForm<PositionDraft> {
   values: PositionFormValues;
-  hasChanges: boolean;
   updateValues: (changes: Partial<PositionFormValues>) => void;
-  showErrors: () => void;
 }
 
 export function usePositionForm(

@@ -15,8 +15,8 @@ import { useSetting } from '../../state/hooks/useUserData';
 import { useStores } from '../../state/StoresProvider';
 import { IconTile } from '../shared/IconTile';
 import { useActionRunner } from '../shared/useActionRunner';
+import { useSettingsUpdater } from '../shared/useSettingsUpdater';
 import { SignalTimeframesRow } from './SignalTimeframesRow';
-import { useSettingsUpdater } from './useSettingsUpdater';
 
 const PERMISSION_TEXTS: Record<PermissionStatus, { value: string; subtitle?: string }> = {
   granted: { value: 'Allowed' },

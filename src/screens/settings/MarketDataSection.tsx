@@ -18,7 +18,7 @@ import { useSetting } from '../../state/hooks/useUserData';
 import { useStores } from '../../state/StoresProvider';
 import { formatStockKeyState } from '../shared/formatStockKeyState';
 import { IconTile } from '../shared/IconTile';
-import { useSettingsUpdater } from './useSettingsUpdater';
+import { useSettingsUpdater } from '../shared/useSettingsUpdater';
 
 function DefaultSourceRow(): ReactNode {
   const defaultSource = useSetting('defaultSource');

@@ -16,7 +16,7 @@ export function SettingsScreen(): ReactNode {
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
   const columnStyle = [styles.column, hasTwoColumns && styles.halfWidth];
   return (
-    <Screen maxWidth={hasTwoColumns ? 2 * MAX_COLUMN_WIDTH : MAX_COLUMN_WIDTH}>
+    <Screen maxWidth={hasTwoColumns ? undefined : MAX_COLUMN_WIDTH}>
       <ScreenHeader title="Settings" />
       <ScrollView contentContainerStyle={[styles.content, hasTwoColumns && styles.sideBySide]}>
         <View style={columnStyle}>

@@ -14,7 +14,7 @@ import { useStores } from '../../state/StoresProvider';
 import { IconTile } from '../shared/IconTile';
 import { useActionRunner } from '../shared/useActionRunner';
 
-/** Estimated from about one signal in six candles. */
+/** On recorded crypto candles, `detectSignals` finds one signal in 5 to 9 candles. */
 const SIGNAL_FREQUENCIES: Record<Timeframe, string> = {
   '5m': 'Dozens a day for each favourite',
   '1h': 'A few a day',

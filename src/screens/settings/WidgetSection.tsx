@@ -11,7 +11,7 @@ import { useSetting } from '../../state/hooks/useUserData';
 import { useStores } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
 import { IconTile } from '../shared/IconTile';
-import { useSettingsUpdater } from './useSettingsUpdater';
+import { useSettingsUpdater } from '../shared/useSettingsUpdater';
 
 const FILTER_SEGMENTS = ASSET_FILTERS.map((value) => ({
   value,

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { AssetLogo } from '../../components/Logo';
 import { PressableScale } from '../../components/PressableScale';
-import { StatusView } from '../../components/StatusView';
 import { Text } from '../../components/Text';
 import { getPairId, type Pair } from '../../engine/instrument';
 import type { StackNavigation } from '../../navigation/routes';
@@ -14,6 +13,7 @@ import { useStores } from '../../state/StoresProvider';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 import { addStarterPair } from './addStarterPair';
+import { EmptyState } from './EmptyState';
 import { useActionRunner } from './useActionRunner';
 
 const LOGO_SIZE = 26;
@@ -52,31 +52,28 @@ function StarterPairButton({ pair }: { pair: Pair }): ReactNode {
 export function EmptyWatchlist(): ReactNode {
   const navigation = useNavigation<StackNavigation>();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <StatusView
-        title="See what the chart says"
-        message="Add a pair and Tenki explains its trend in plain words. No account, no tracking."
-      >
-        <Button
-          label="Add your first pair"
-          icon={Plus}
-          onPress={() => navigation.navigate('AddInstrument')}
-        />
-        <Text variant="overline" color="textMuted" align="center" style={styles.startersTitle}>
-          Or start with one tap
-        </Text>
-        <View style={styles.starters}>
-          {STARTER_PAIRS.map((pair) => (
-            <StarterPairButton key={pair.base} pair={pair} />
-          ))}
-        </View>
-      </StatusView>
-    </ScrollView>
+    <EmptyState
+      title="See what the chart says"
+      message="Add a pair and Tenki explains its trend in plain words. No account, no tracking."
+    >
+      <Button
+        label="Add your first pair"
+        icon={Plus}
+        onPress={() => navigation.navigate('AddInstrument')}
+      />
+      <Text variant="overline" color="textMuted" align="center" style={styles.startersTitle}>
+        Or start with one tap
+      </Text>
+      <View style={styles.starters}>
+        {STARTER_PAIRS.map((pair) => (
+          <StarterPairButton key={pair.base} pair={pair} />
+        ))}
+      </View>
+    </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   startersTitle: { marginTop: spacing.xl, marginBottom: spacing.sm },
   starters: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   starter: {

@@ -38,7 +38,7 @@ function PositionValue({ valuation, status, options }: PositionFiguresProps): Re
         style={styles.value}
       >
         {formatValue(valuation?.value ?? null, options)}
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.currency}>
           {` ${options.currency}`}
         </Text>
       </Text>
@@ -50,7 +50,9 @@ function PositionValue({ valuation, status, options }: PositionFiguresProps): Re
 export function PositionFigures(props: PositionFiguresProps): ReactNode {
   const { position, instrument, valuation, status, options } = props;
   const pnl = formatPnl(valuation, options);
-  const hasStatusPill = status !== 'live' && status !== 'cached';
+  const statusPill = status !== 'live' && status !== 'cached' && (
+    <PriceStatusPill status={status} changePct={null} />
+  );
 
   return (
     <View style={styles.lines}>
@@ -69,13 +71,15 @@ export function PositionFigures(props: PositionFiguresProps): ReactNode {
         <Text variant="caption" color="textMuted">
           {formatQuantityAtPrice(position, options)}
         </Text>
-        {valuation && (
+        {valuation ? (
           <Text variant="numberCaption" color={TONES[pnl.tone].foreground}>
             {pnl.text}
           </Text>
+        ) : (
+          statusPill
         )}
-        {hasStatusPill && <PriceStatusPill status={status} changePct={null} />}
       </WrappingRow>
+      {valuation && statusPill && <View style={styles.statusLine}>{statusPill}</View>}
     </View>
   );
 }
@@ -84,5 +88,8 @@ const styles = StyleSheet.create({
   lines: { gap: 2, paddingVertical: 2 },
   group: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   value: { flexShrink: 1 },
+  // A line height on a span would apply to the whole line.
+  currency: { lineHeight: undefined },
+  statusLine: { alignItems: 'flex-end' },
   broker: { maxWidth: 120, flexShrink: 1, marginLeft: 2 },
 });

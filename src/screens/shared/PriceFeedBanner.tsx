@@ -21,7 +21,7 @@ function StockKeyBanner(): ReactNode {
     <Banner
       icon={KeyRound}
       title="Stock data key needed"
-      message={hasKey ? 'The saved key was refused.' : 'Stock prices can’t update without one.'}
+      message={hasKey ? 'The saved key was rejected.' : 'Stock prices can’t update without one.'}
       action={{
         label: hasKey ? 'Update key' : 'Add key',
         onPress: () => navigation.navigate('StockKey'),

@@ -5,18 +5,15 @@ import { Chip } from '../../components/Chip';
 import { useOptionSheet } from '../../components/sheet/useOptionSheet';
 import { TIMEFRAMES } from '../../engine/timeframe';
 import { TIMEFRAME_LABELS, TIMEFRAME_SPOKEN_LABELS } from '../../format/labels';
-import { updateSettings } from '../../state/actions/settingsActions';
 import { useSetting } from '../../state/hooks/useUserData';
-import { useStores } from '../../state/StoresProvider';
-import { useActionRunner } from './useActionRunner';
+import { useSettingsUpdater } from './useSettingsUpdater';
 
 const OPTIONS = TIMEFRAMES.map((value) => ({ value, title: TIMEFRAME_SPOKEN_LABELS[value] }));
 
 export function ScoreTimeframeChip(): ReactNode {
-  const stores = useStores();
   const timeframe = useSetting('scoreTimeframe');
   const openOptionSheet = useOptionSheet();
-  const runAction = useActionRunner();
+  const saveSettings = useSettingsUpdater();
 
   function openTimeframeSheet(): void {
     openOptionSheet({
@@ -25,7 +22,7 @@ export function ScoreTimeframeChip(): ReactNode {
       selectedValue: timeframe,
       footnote:
         'The score sums up the chart of this timeframe, from 0 (every sign is bearish) to 100 (every sign is bullish). It isn’t advice.',
-      onSelect: (scoreTimeframe) => runAction(() => updateSettings(stores, { scoreTimeframe })),
+      onSelect: (scoreTimeframe) => saveSettings({ scoreTimeframe }),
     });
   }
 

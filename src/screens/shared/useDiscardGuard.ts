@@ -31,6 +31,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
 
   return () => {
     isCompleteRef.current = true;
-    navigation.goBack();
+    // The user can leave during the save, and `goBack` would then close another screen.
+    if (navigation.isFocused()) navigation.goBack();
   };
 }

@@ -80,12 +80,11 @@ export function useStockKeyForm(): StockKeyForm {
     const apiKey = validateInput();
     if (apiKey === null) return;
     const result = await saveStockKey(stores, apiKey);
-    // The user can leave while the service is answering; the toast then reports the outcome.
-    const isFormOpen = navigation.isFocused();
     const isRejected = result.status === 'rejected';
-    if (isFormOpen && isRejected) return showTestResult(result);
+    // The user can leave while the service is answering; the toast then reports the outcome.
+    if (isRejected && navigation.isFocused()) return showTestResult(result);
     showToast({ message: describeSave(result), isError: isRejected });
-    if (isFormOpen) closeForm();
+    closeForm();
   }
 
   function submitAction(name: StockKeyAction, action: () => Promise<void>): void {
