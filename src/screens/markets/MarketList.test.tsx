@@ -1,14 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 
-import { MINUTE_MS, SECOND_MS } from '../../src/engine/timeframe';
-import { SERIES_CACHE_KEY_PREFIX } from '../../src/storage/keys';
-import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
-import { alignClosedCandles, createFlatCandles } from '../fixtures/candles';
-import { buildInstruments } from '../fixtures/userData';
-import { createWatchlistServices, getCard, getCardIds } from '../support/marketsSteps';
-import { advanceTime, pressButton, pressElement, renderApp, typeText } from '../support/renderApp';
+import { createFakeServices, type FakeServices } from '../../../test/fakes/createFakeServices';
+import { alignClosedCandles, createFlatCandles } from '../../../test/fixtures/candles';
+import { buildInstruments } from '../../../test/fixtures/userData';
+import { createWatchlistServices, getCard, getCardIds } from '../../../test/support/marketsSteps';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  renderApp,
+  typeText,
+} from '../../../test/support/renderApp';
+import { MINUTE_MS, SECOND_MS } from '../../engine/timeframe';
+import { SERIES_CACHE_KEY_PREFIX } from '../../storage/keys';
 
 // Jest has no layout engine. With these sizes, FlashList mounts only the cards near its viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -68,6 +72,16 @@ describe('filtering and sorting', () => {
     expect(getCardIds()).toEqual(['SOL/USDT', 'ETH/USDT', 'BTC/USDT']);
   });
 
+  test('a list sorted by change follows the next poll', async () => {
+    const settings = { marketSort: 'change' } as const;
+    const { services } = await renderApp(createWatchlistServices(PAIR_IDS, { settings }));
+
+    services.market.setChangePct('SOL/USDT', 9);
+    await advanceTime(MINUTE_MS);
+
+    expect(getCardIds()).toEqual(['SOL/USDT', 'BTC/USDT', 'ETH/USDT']);
+  });
+
   test('sorting by score puts the highest score first', async () => {
     const services = createWatchlistServices(['BTC/USDT', 'ETH/USDT']);
     services.market.setCandles('BTC/USDT', '1h', alignClosedCandles(FLAT_CANDLES, '1h'));
@@ -76,75 +90,6 @@ describe('filtering and sorting', () => {
     await selectSort(/^Score/);
 
     expect(getCardIds()).toEqual(['ETH/USDT', 'BTC/USDT']);
-  });
-});
-
-describe('reordering', () => {
-  async function openReorderScreen(services = createWatchlistServices(PAIR_IDS)) {
-    await renderApp(services);
-    await pressButton(/^Sort/);
-    await pressButton('Reorder list');
-    return services;
-  }
-
-  async function dragRow(instrumentId: string, translationY: number) {
-    fireGestureHandler(getByGestureTestId(`drag-${instrumentId}`), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE, translationY: 0 },
-      { translationY },
-      { state: State.END, translationY },
-    ]);
-    await advanceTime();
-  }
-
-  test('dragging a handle down by two rows moves the instrument there', async () => {
-    await openReorderScreen();
-
-    await dragRow('BTC/USDT', 120);
-
-    expect(screen.getByRole('button', { name: 'Move BTC/USDT, 3 of 3' })).toBeOnTheScreen();
-  });
-
-  test('a move from the menu of a row survives a restart', async () => {
-    const services = await openReorderScreen();
-    await pressButton('Move SOL/USDT, 3 of 3');
-    await pressButton('Move to top');
-
-    screen.unmount();
-    await renderApp(services);
-
-    expect(getCardIds()).toEqual(['SOL/USDT', 'BTC/USDT', 'ETH/USDT']);
-  });
-
-  test('an accessibility action moves a row', async () => {
-    await openReorderScreen();
-
-    fireEvent(screen.getByLabelText('Move SOL/USDT, 3 of 3'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'Move up' },
-    });
-    await advanceTime();
-
-    expect(screen.getByRole('button', { name: 'Move SOL/USDT, 2 of 3' })).toBeOnTheScreen();
-  });
-
-  test('a move switches Markets to the user’s own order', async () => {
-    const settings = { marketSort: 'score' } as const;
-    await openReorderScreen(createWatchlistServices(PAIR_IDS, { settings }));
-
-    await dragRow('BTC/USDT', 60);
-    await pressButton('Close');
-
-    expect(screen.getByRole('button', { name: 'Sort: My order' })).toBeOnTheScreen();
-  });
-
-  test('a failed write is reported and keeps the order', async () => {
-    const services = await openReorderScreen();
-    services.storage.isWriteFailing = true;
-
-    await dragRow('BTC/USDT', 120);
-
-    expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Move BTC/USDT, 1 of 3' })).toBeOnTheScreen();
   });
 });
 

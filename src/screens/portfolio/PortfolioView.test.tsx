@@ -1,21 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { MINUTE_MS } from '../../src/engine/timeframe';
-import { createFakeServices } from '../fakes/createFakeServices';
-import { DECIMAL_COMMA_LOCALE, DECIMAL_POINT_LOCALE } from '../fixtures/locales';
-import { buildPortfolioData } from '../fixtures/portfolio';
-import { buildInstrument } from '../fixtures/userData';
-import { enterNewPosition, getPositionRow, renderPortfolio } from '../support/portfolioSteps';
-import {
-  advanceTime,
-  openTab,
-  pressButton,
-  pressElement,
-  TABLET_WINDOW,
-  typeText,
-} from '../support/renderApp';
-import { swipeRowLeft } from '../support/swipeRow';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { buildPortfolioData } from '../../../test/fixtures/portfolio';
+import { getPositionRow, renderPortfolio } from '../../../test/support/portfolioSteps';
+import { advanceTime, pressButton, TABLET_WINDOW } from '../../../test/support/renderApp';
+import { swipeRowLeft } from '../../../test/support/swipeRow';
+import { MINUTE_MS } from '../../engine/timeframe';
 
 const BTC_POSITION = { instrumentId: 'BTC/USDT', quantity: 0.5, avgPrice: 50_000 };
 const ETH_POSITION = { instrumentId: 'ETH/USDT', quantity: 2, avgPrice: 4000 };
@@ -30,44 +21,6 @@ function createServices(...positions: (typeof BTC_POSITION)[]) {
 function getTotal(currency: string) {
   return screen.getByLabelText(new RegExp(`^Total in ${currency},`));
 }
-
-describe('acceptance check 10: a position shows its profit, and the widget filter hides it', () => {
-  describe.each([
-    { locale: DECIMAL_POINT_LOCALE, quantity: '0.5', price: '50,000', pnl: '+7,500.00 · +30.0%' },
-    { locale: DECIMAL_COMMA_LOCALE, quantity: '0,5', price: '50.000', pnl: '+7.500,00 · +30,0%' },
-  ])('typed as $quantity at $price', ({ locale, quantity, price, pnl }) => {
-    async function recordPosition() {
-      const services = createFakeServices({ instruments: [buildInstrument('BTC/USDT')] });
-      await renderPortfolio({ ...services, locale });
-      await enterNewPosition(quantity, price);
-      await typeText('Broker', 'Main');
-      await pressButton('Save');
-      await advanceTime(1000);
-      return services;
-    }
-
-    test('the row shows the broker and the profit', async () => {
-      await recordPosition();
-
-      const row = within(getPositionRow('BTC/USDT'));
-      expect(row.getByText('Main')).toBeOnTheScreen();
-      expect(row.getByText(pnl)).toBeOnTheScreen();
-    });
-
-    test('the widget shows the position until its filter is Stocks', async () => {
-      const { widgetSnapshots } = await recordPosition();
-
-      await openTab('Settings');
-      await pressElement('tab', 'Stocks');
-      await advanceTime(1000);
-
-      expect(widgetSnapshots.slice(-2)).toMatchObject([
-        { filter: 'all', topRows: [{ symbol: 'BTC', pnl: 7500 }] },
-        { filter: 'stocks', totals: [], topRows: [] },
-      ]);
-    });
-  });
-});
 
 describe('totals', () => {
   test('each currency has its own total', async () => {
@@ -135,6 +88,15 @@ describe('prices', () => {
 
     expect(getPositionRow('BTC/USDT')).toHaveAccessibleName(/\+7,500\.00 · \+30\.0%, cached$/);
     expect(screen.getByText('Uses cached prices, as of 09:41.')).toBeOnTheScreen();
+  });
+
+  test('offline, the totals of two currencies share one note', async () => {
+    const { services } = await renderPortfolio(createServices(BTC_POSITION, EUR_POSITION));
+
+    services.market.disconnectNetwork();
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getAllByText(/^Uses cached prices/)).toHaveLength(1);
   });
 });
 

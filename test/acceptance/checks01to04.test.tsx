@@ -3,7 +3,29 @@ import { Path } from 'react-native-svg';
 
 import { ANALYSIS_CASES } from '../fixtures/candles';
 import { createChartServices, holdChart, renderDetail, withinChart } from '../support/chartSteps';
-import { TABLET_WINDOW } from '../support/renderApp';
+import { getCardText } from '../support/marketsSteps';
+import { pressButton, pressElement, renderApp, typeText } from '../support/renderApp';
+
+describe('acceptance check 1: the first pair', () => {
+  test('a fresh install shows the empty state', async () => {
+    await renderApp();
+
+    expect(screen.getByRole('button', { name: 'Add your first pair' })).toBeOnTheScreen();
+  });
+
+  test('an added pair appears with its price and its exchange', async () => {
+    await renderApp();
+
+    await pressButton('Add your first pair');
+    await typeText('Search pairs', 'btc');
+    await pressElement('radio', /^BTC\/USDT/);
+    await pressElement('radio', 'Kraken');
+    await pressButton('Add BTC/USDT');
+
+    expect(getCardText('65,000.00')).toBeOnTheScreen();
+    expect(getCardText('Kraken')).toBeOnTheScreen();
+  });
+});
 
 describe('acceptance check 2: Detail on 1H', () => {
   test('the chart draws candles, the cloud, volume and RSI', async () => {
@@ -65,19 +87,5 @@ describe('acceptance check 4: known candles', () => {
     expect(screen.getByLabelText(`Volatility: ATR ${atr} of the price`)).toBeOnTheScreen();
     expect(screen.getByText(`Gap ${cross} bars ago`)).toBeOnTheScreen();
     expect(screen.getByText(`${score} of 100`)).toBeOnTheScreen();
-  });
-});
-
-describe('acceptance check 11: Detail on a tablet', () => {
-  test('Detail shows four charts at once', async () => {
-    await renderDetail(createChartServices(), { windowSize: TABLET_WINDOW });
-
-    const charts = screen.getAllByLabelText(/ chart\. /);
-    expect(charts.map((chart) => chart.props['aria-label'].split('.')[0])).toEqual([
-      '5 minutes chart',
-      '1 hour chart',
-      '4 hours chart',
-      '1 day chart',
-    ]);
   });
 });

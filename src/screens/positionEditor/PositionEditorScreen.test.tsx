@@ -1,11 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { MINUTE_MS } from '../../src/engine/timeframe';
-import { USER_DATA_KEY } from '../../src/storage/keys';
-import { createFakeServices } from '../fakes/createFakeServices';
-import { buildPortfolioData } from '../fixtures/portfolio';
-import { enterNewPosition, getPositionRow, renderPortfolio } from '../support/portfolioSteps';
-import { advanceTime, pressButton, pressElement, typeText } from '../support/renderApp';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { buildPortfolioData } from '../../../test/fixtures/portfolio';
+import {
+  enterNewPosition,
+  getPositionRow,
+  renderPortfolio,
+} from '../../../test/support/portfolioSteps';
+import { advanceTime, pressButton, pressElement, typeText } from '../../../test/support/renderApp';
+import { MINUTE_MS, SECOND_MS } from '../../engine/timeframe';
+import { USER_DATA_KEY } from '../../storage/keys';
 
 /** The device holds one position: 0.5 BTC/USDT at 50,000 with the broker "Main". */
 function createServices() {
@@ -207,6 +211,18 @@ describe('closing', () => {
     await pressButton('Close');
 
     expect(getPositionRow('BTC/USDT')).toBeOnTheScreen();
+  });
+
+  test('a save that ends after the user has left closes no other screen', async () => {
+    const { services } = await openStoredPosition();
+    services.storage.setItem = () => new Promise((resolve) => setTimeout(resolve, SECOND_MS));
+    await pressButton('Save');
+    await pressButton('Close');
+    await pressButton('Add position');
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByRole('heading', { name: 'New position' })).toBeOnTheScreen();
   });
 
   test('Keep editing returns to the changed input', async () => {
