@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { buildInstrument } from '../../../test/fixtures/userData';
-import { syncSignalCursors } from './signalCursors';
 import type { Timeframe } from '../timeframe';
 import { EMPTY_USER_DATA, type SignalCursor } from '../userData';
+import { syncSignalCursors } from './signalCursors';
 
 const EXISTING_CURSOR: SignalCursor = {
   instrumentId: 'BTC/USDT',
