@@ -43,8 +43,9 @@ export class FaultyExchange {
       fetchTickers: async (requestedSymbols) => {
         const serverTime = await this.receiveRequest();
         const ids = requestedSymbols.map((symbol) => symbol.id);
-        if (this.fault === 'unusable_rows')
+        if (this.fault === 'unusable_rows') {
           return { tickers: [], invalidSymbolIds: ids, serverTime };
+        }
         const changePct = id === 'kraken' ? null : 1;
         const tickers = ids.map((symbolId) => ({
           symbolId,

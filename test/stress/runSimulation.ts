@@ -1,5 +1,3 @@
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
 import { sum } from 'd3-array';
 import { vi } from 'vitest';
 
@@ -7,6 +5,7 @@ import { MINUTE_MS, TIMEFRAME_INTERVAL_MS, TIMEFRAMES } from '../../src/engine/t
 import type { PriceAlert } from '../../src/engine/userData';
 import { getPriceStatus } from '../../src/state/market/quoteEntry';
 import { START_TIME } from '../fixtures/time';
+import { measureHeapBytes } from '../support/heap';
 import { createRandom, type Random } from '../support/random';
 import { getServerTime, resetProcessClock } from './clock';
 import { ALL_EVENTS, EVENTS_WITHOUT_RESTART, type SimulationEvent } from './events';
@@ -17,12 +16,6 @@ import { isSimulatedFailure, SimulatedDevice } from './SimulatedDevice';
 const MAX_EVENT_INTERVAL_MS = MINUTE_MS;
 /** Kraken's queue needs this long for all its series at the spacing that follows a rate limit. */
 const QUEUE_DRAIN_MS = 10 * MINUTE_MS;
-
-function measureHeapBytes() {
-  setFlagsFromString('--expose-gc');
-  runInNewContext('gc')();
-  return process.memoryUsage().heapUsed;
-}
 
 /** True for an active alert that a 5M candle has crossed over 5 minutes ago. */
 function isMissedAlert({ instrumentId, state, direction, target, armedAt }: PriceAlert) {

@@ -149,8 +149,9 @@ export class AlertSimulation {
   }
 
   private deliverNotification({ identifier }: LocalNotification) {
-    if (this.faults.includes('notification'))
+    if (this.faults.includes('notification')) {
       throw new Error(`Simulated failure for ${identifier}`);
+    }
     const alert = this.armings.get(identifier);
     const isTrueCrossing =
       alert !== undefined && isCrossed(alert, this.getRangeSince(alert.armedAt));

@@ -20,7 +20,8 @@ export function syncBackgroundSchedule(
   applySetting(userData.getData().settings.backgroundChecks);
   return userData.subscribe(({ data }, previous) => {
     const { backgroundChecks } = data.settings;
-    if (backgroundChecks !== previous.data.settings.backgroundChecks)
+    if (backgroundChecks !== previous.data.settings.backgroundChecks) {
       applySetting(backgroundChecks);
+    }
   });
 }
