@@ -16,6 +16,8 @@ export async function getPointIn(locator: Locator, xRatio: number, yRatio: numbe
 
 /** Puts a finger on each `from`, waits `holdMs`, moves each to its `to`, and lifts them. */
 async function moveFingers(page: Page, fingers: { from: Point; to: Point }[], holdMs = 0) {
+  // In a browser, Gesture Handler configures a view's gestures in a task after its mount.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type: 'touchStart' | 'touchMove', progress: number) =>
     session.send('Input.dispatchTouchEvent', {
