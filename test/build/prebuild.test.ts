@@ -56,6 +56,12 @@ beforeAll(async () => {
 });
 
 describe('the iOS project', () => {
+  test('adopts the scene life cycle, without which an iOS 27 SDK build crashes at launch', () => {
+    expect(readXml(INFO_PLIST)).toContain(
+      '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>',
+    );
+  });
+
   test('has background processing as its only background mode', () => {
     expect(readXml(INFO_PLIST)).toContain(
       '<key>UIBackgroundModes</key><array><string>processing</string></array>',
@@ -134,6 +140,12 @@ describe('the Android project', () => {
     const application = await readApplication();
 
     expect(application.$['android:allowBackup']).toBe('false');
+  });
+
+  test('keeps its English interface left to right on a right-to-left device', () => {
+    expect(readXml(`${ANDROID_MAIN}/res/values/strings.xml`)).toContain(
+      '<string name="ExpoLocalization_supportsRTL" translatable="false">false</string>',
+    );
   });
 
   test('adds only the network and vibration permissions', async () => {
