@@ -11,7 +11,7 @@ import { parseStockApiUrl } from './src/market/udf/parseStockApiUrl';
 import { appLifecycle } from './src/platform/appLifecycle';
 import { backgroundScheduler, defineBackgroundTask } from './src/platform/backgroundTask';
 import { getDeviceLocale } from './src/platform/deviceLocale';
-import { deleteLeftoverExport, fileAccess } from './src/platform/fileAccess';
+import { deleteStaleExport, fileAccess } from './src/platform/fileAccess';
 import { logError } from './src/platform/logError';
 import { createNotifier } from './src/platform/notifications/createNotifier';
 import { secureStorage, storage } from './src/platform/storage';
@@ -43,4 +43,4 @@ const stores = createStores({
 
 defineBackgroundTask(() => runBackgroundChecks(stores), logError);
 registerRootComponent(() => createElement(App, { stores }));
-deleteLeftoverExport(logError);
+deleteStaleExport(logError);

@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { Directory, files } from '../../test/fakes/fakeFileSystem';
-import { deleteLeftoverExport, fileAccess } from './fileAccess';
+import { deleteStaleExport, fileAccess } from './fileAccess';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => jest.requireActual('../../test/fakes/fakeFileSystem'));
@@ -65,7 +65,7 @@ describe('the cleanup at startup', () => {
   test('deletes an exported file and no other cached file', () => {
     files.set(EXPORT_URI, '{}').set('file:///cache/font.ttf', '');
 
-    deleteLeftoverExport(jest.fn());
+    deleteStaleExport(jest.fn());
 
     expect([...files.keys()]).toEqual(['file:///cache/font.ttf']);
   });
@@ -78,7 +78,7 @@ describe('the cleanup at startup', () => {
       throw error;
     });
 
-    deleteLeftoverExport(logError);
+    deleteStaleExport(logError);
 
     expect(logError).toHaveBeenCalledWith('deleteExportedFiles failed', error);
   });

@@ -42,7 +42,7 @@ async function pickFile(): Promise<PickedFile | null> {
 export const fileAccess: FileAccess = { shareTextFile, pickFile };
 
 /** Deletes, at startup, the file that `shareTextFile` left on Android or before a crash. */
-export function deleteLeftoverExport(logError: ErrorLogger): void {
+export function deleteStaleExport(logError: ErrorLogger): void {
   try {
     deleteExportedFiles();
   } catch (error) {

@@ -5,7 +5,7 @@ import { useFocusedInputScrolling } from './useFocusedInputScrolling';
 
 const INPUT_HEIGHT = 44;
 
-/** Jest has no layout engine, so the native scroll view and the focused input are stand-ins. */
+/** Jest has no layout engine, so the native scroll view and the focused input are fakes. */
 function renderForm({ inputTop, viewportHeight }: { inputTop: number; viewportHeight: number }) {
   const scrollTo = jest.fn();
   const { ref, onLayout, onScroll } = renderHook(useFocusedInputScrolling).result.current;
