@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
 import { useConfirmation } from '../../components/sheet/useConfirmation';
-import { useToast } from '../../components/Toast';
 import { UserFacingError } from '../../engine/UserFacingError';
 import { exportRawData, resetUserData } from '../../state/actions/backupActions';
 import { useStores } from '../../state/StoresProvider';
@@ -19,14 +18,13 @@ import { useSubmission } from '../shared/useSubmission';
 export function RecoveryActions({ rawText }: Pick<LoadFailure, 'rawText'>): ReactNode {
   const stores = useStores();
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
   const startRestore = useRestoreFlow();
   const { errorMessage, submitAction } = useSubmission();
 
   async function retryLoad(): Promise<void> {
     await stores.userData.loadData();
     if (stores.userData.getState().status === 'failed') {
-      showToast({ message: 'Your data still can’t be opened.', isError: true });
+      throw new UserFacingError('Your data still can’t be opened.');
     }
   }
 
