@@ -29,11 +29,14 @@ import { HOUR_MS, SECOND_MS } from '../../../engine/timeframe';
 
 // One mock counts the ticks of both platforms.
 jest.mock('expo-haptics', () => {
+  const actual = jest.requireActual('expo-haptics');
   const playTick = jest.fn(async () => undefined);
   return {
-    ...jest.requireActual('expo-haptics'),
+    ...actual,
     selectionAsync: playTick,
-    performAndroidHapticsAsync: playTick,
+    performAndroidHapticsAsync: async (effect: string) => {
+      if (effect === actual.AndroidHaptics.Clock_Tick) await playTick();
+    },
   };
 });
 
