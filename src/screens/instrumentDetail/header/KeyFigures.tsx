@@ -10,7 +10,7 @@ import { CrosshairReadout } from './CrosshairReadout';
 import { PriceSummary } from './PriceSummary';
 
 const BASE_SIZE = { width: 358, height: 64 };
-const MIN_INLINE_WIDTH = 460;
+const MIN_INLINE_WIDTH = 440;
 
 /** The price and ATR, or the candle under the crosshair. Both take the same height. */
 export function KeyFigures({ detail }: { detail: Detail }): ReactNode {
