@@ -78,6 +78,12 @@ describe('the iOS project', () => {
     expect(readXml(INFO_PLIST)).toContain('<key>RCTAsyncStorageExcludeFromBackup</key><true/>');
   });
 
+  test('excludes the widgets’ App Group from cloud backup at launch', () => {
+    expect(readOutput('ios/Tenki/AppDelegate.swift')).toMatch(
+      /GroupIdentifier: "group\.app\.tenki\.charts".*isExcludedFromBackup = true/s,
+    );
+  });
+
   test('has no push entitlement', () => {
     expect(readXml(APP_ENTITLEMENTS)).not.toContain('aps-environment');
   });

@@ -47,7 +47,7 @@ const PRIVACY_SECTION: AboutSection = {
     {
       icon: Smartphone,
       title: 'Your data stays on this device',
-      text: 'Positions, alerts and settings leave it only in a file that you export. They are not in your device’s cloud backup, except that iOS backs up the portfolio summary made for the widgets.',
+      text: 'Positions, alerts and settings leave it only in a file that you export. They are not in your device’s cloud backup.',
     },
     {
       icon: Globe,
