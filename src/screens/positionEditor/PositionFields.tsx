@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { getInstrumentId, type InstrumentDraft } from '../../engine/instrument';
 import { MAX_NOTE_LENGTH } from '../../engine/userData';
 import { useInstrument } from '../../state/hooks/useUserData';
@@ -17,10 +18,12 @@ import type { PositionForm } from './usePositionForm';
 
 function UnwatchedPairNote({ instrumentId }: { instrumentId: string }): ReactNode {
   const isWatched = useInstrument(instrumentId) !== null;
-  if (isWatched) return null;
+  const note = isWatched ? null : `Saving also adds ${instrumentId} to Markets.`;
+  useAnnouncement(note);
+  if (note === null) return null;
   return (
-    <Text aria-live="polite" variant="caption" color="accent" style={styles.note}>
-      Saving also adds {instrumentId} to Markets.
+    <Text variant="caption" color="accent" style={styles.note}>
+      {note}
     </Text>
   );
 }
