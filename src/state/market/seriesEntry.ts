@@ -1,6 +1,7 @@
 import { analyzeCandles, type AnalysisResult } from '../../engine/analysis/analyzeCandles';
+import type { CloudPosition } from '../../engine/analysis/cloud';
 import type { CandleSeries } from '../../engine/series';
-import type { Timeframe } from '../../engine/timeframe';
+import { TIMEFRAMES, type Timeframe } from '../../engine/timeframe';
 import type { MarketError } from '../../market/MarketError';
 
 /** Both fields are null until the cache or the first request has answered. */
@@ -34,4 +35,17 @@ export function getAnalysis(series: CandleSeries | null): AnalysisResult | null 
   if (!series) return null;
   if (!analysisCache.has(series)) analysisCache.set(series, analyzeCandles(series.closedCandles));
   return analysisCache.get(series) ?? null;
+}
+
+/** Returns the current cloud position of each timeframe that has an analysis. */
+export function getCloudPositions(
+  entries: SeriesEntries,
+  instrumentId: string,
+): Partial<Record<Timeframe, CloudPosition>> {
+  return Object.fromEntries(
+    TIMEFRAMES.map((timeframe) => {
+      const { series } = getSeriesEntry(entries, instrumentId, timeframe);
+      return [timeframe, getAnalysis(series)?.cloudPosition];
+    }),
+  );
 }
