@@ -38,7 +38,7 @@ export function getDailyCandle(asset: SampleAsset, dayIndex: number): Candle {
   const open = getOpenPrice(asset, dayIndex);
   const close = getOpenPrice(asset, dayIndex + 1);
   const getWickRatio = (index: number): number =>
-    asset.volatility * (0.1 + 0.5 * getUniform(seed, index));
+    asset.volatility * (0.1 + 0.35 * getUniform(seed, index));
   return {
     openTime: dayIndex * DAY_MS,
     open,

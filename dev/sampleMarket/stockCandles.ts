@@ -44,7 +44,7 @@ function getSessionCandles(
     session,
     SESSION_CANDLE_COUNT,
     TIMEFRAME_INTERVAL_MS['5m'],
-    asset.seed,
+    asset,
   ).filter(({ openTime }) => openTime <= time);
 
   if (timeframe === '1d') return [{ ...combineCandles(candles), openTime: day.openTime }];

@@ -1,8 +1,9 @@
 import { cumsum, max, maxIndex, min, minIndex, range, sum } from 'd3-array';
 
 import type { Candle } from '../../src/engine/candle';
-import { SECOND_MS } from '../../src/engine/timeframe';
-import { deriveSeed, getDeviation, getExponential } from './random';
+import { DAY_MS, SECOND_MS } from '../../src/engine/timeframe';
+import type { SampleAsset } from './dailyCandle';
+import { deriveSeed, getDeviation, getExponential, getUniform } from './random';
 
 /** The share of the distance to the parent's high or low that bodies cover; wicks cover the rest. */
 const BODY_REACH = 0.82;
@@ -11,6 +12,7 @@ const BODY_REACH = 0.82;
 function createPricePath(
   { open, high, low, close }: Candle,
   count: number,
+  typicalMove: number,
   seed: number,
 ): number[] {
   const walk = cumsum(range(count), (index) => getDeviation(seed, index));
@@ -23,8 +25,8 @@ function createPricePath(
       points.filter(({ deviation }) => Math.sign(deviation) === sign),
       ({ trendPrice, deviation }) => ((limit - trendPrice) / deviation) * BODY_REACH,
     ) ?? 0;
-  const upScale = getScale(high, 1);
-  const downScale = getScale(low, -1);
+  const upScale = Math.min(typicalMove, getScale(high, 1));
+  const downScale = Math.min(typicalMove, getScale(low, -1));
   const innerPrices = points.map(
     ({ trendPrice, deviation }) => trendPrice + deviation * (deviation > 0 ? upScale : downScale),
   );
@@ -36,24 +38,20 @@ export function splitCandle(
   parent: Candle,
   count: number,
   intervalMs: number,
-  assetSeed: number,
+  asset: SampleAsset,
 ): Candle[] {
-  const seed = deriveSeed(deriveSeed(assetSeed, intervalMs), parent.openTime / SECOND_MS);
-  const prices = createPricePath(parent, count, seed);
-  const wickSize = ((parent.high - parent.low) * 0.16) / Math.sqrt(count);
+  const seed = deriveSeed(deriveSeed(asset.seed, intervalMs), parent.openTime / SECOND_MS);
+  const typicalMove = parent.open * asset.volatility * Math.sqrt(intervalMs / DAY_MS);
+  const prices = createPricePath(parent, count, typicalMove, seed);
 
   const candles = range(count).map((index): Candle => {
     const open = prices[index]!;
     const close = prices[index + 1]!;
     const candleSeed = deriveSeed(seed, count + index);
-    const high = Math.min(
-      parent.high,
-      Math.max(open, close) + wickSize * getExponential(candleSeed, 0),
-    );
-    const low = Math.max(
-      parent.low,
-      Math.min(open, close) - wickSize * getExponential(candleSeed, 1),
-    );
+    const getWickSize = (side: number): number =>
+      typicalMove * (0.05 + 0.4 * getUniform(candleSeed, side));
+    const high = Math.min(parent.high, Math.max(open, close) + getWickSize(0));
+    const low = Math.max(parent.low, Math.min(open, close) - getWickSize(1));
     const volume = (high - low) * (1 + 0.4 * getExponential(candleSeed, 2));
     return { openTime: parent.openTime + index * intervalMs, open, high, low, close, volume };
   });
