@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useStores } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
-import { IconTile } from '../shared/IconTile';
+import { IconTile } from '../common/IconTile';
 import { getAboutSections } from './aboutSections';
 
 export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactNode {

@@ -7,7 +7,7 @@ import { FormError } from '../../components/form/FormError';
 import { getInstrumentId, type InstrumentDraft } from '../../engine/instrument';
 import { addInstrument } from '../../state/actions/instrumentActions';
 import { useStores } from '../../state/StoresProvider';
-import { useSubmission } from '../shared/useSubmission';
+import { useSubmission } from '../common/useSubmission';
 import { useCompletion } from './useCompletion';
 
 interface AddFooterProps {

@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { EXCHANGE_IDS } from '../../engine/instrument';
 import { SOURCE_NAMES } from '../../format/labels';
 import { formatCount, formatList } from '../../format/text';
-import { describeError } from '../shared/describeError';
+import { describeError } from '../common/describeError';
 import { PairResults } from './PairResults';
 import { SourceOptions } from './SourceOptions';
 import type { PairSearch } from './usePairSearch';

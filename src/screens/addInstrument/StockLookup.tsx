@@ -12,7 +12,7 @@ import { StatusView } from '../../components/StatusView';
 import { SymbolText } from '../../components/SymbolText';
 import { createStockDraft } from '../../engine/instrument';
 import type { StackNavigation } from '../../navigation/routes';
-import { IconTile } from '../shared/IconTile';
+import { IconTile } from '../common/IconTile';
 import type { StockAccess } from './useStockAccess';
 
 const POPULAR_STOCKS = [

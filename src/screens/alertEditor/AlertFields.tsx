@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { Text } from '../../components/Text';
 import { useInstrument } from '../../state/hooks/useUserData';
-import { InstrumentField } from '../shared/InstrumentField';
+import { InstrumentField } from '../common/InstrumentField';
 import { DirectionField } from './DirectionField';
 import { TargetPresets } from './TargetPresets';
 import type { AlertForm } from './useAlertForm';

@@ -9,7 +9,7 @@ import { PriceStatusPill } from '../../components/PriceStatusPill';
 import { Text } from '../../components/Text';
 import { formatAlertCondition, formatTargetDistance } from '../../format/alertText';
 import type { PriceView } from '../../state/hooks/usePrice';
-import { LastPrice } from '../shared/LastPrice';
+import { LastPrice } from '../common/LastPrice';
 import type { AlertForm } from './useAlertForm';
 
 function PriceRow({ priceView }: { priceView: PriceView }): ReactNode {

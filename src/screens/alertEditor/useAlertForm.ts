@@ -7,7 +7,7 @@ import type { Locale } from '../../format/locale';
 import { formatDecimalInput } from '../../format/numbers';
 import type { StackRoutes } from '../../navigation/routes';
 import { usePrice, type PriceView } from '../../state/hooks/usePrice';
-import type { EditorForm } from '../shared/useEditorSubmission';
+import type { EditorForm } from '../common/useEditorSubmission';
 import { validateAlertForm, type AlertFormResult, type AlertFormValues } from './alertForm';
 
 type EditorParams = StackRoutes['AlertEditor'];

@@ -12,7 +12,7 @@ import { formatCheckStatus } from '../../format/alertText';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useUserData } from '../../state/hooks/useUserData';
 import { MAX_COLUMN_WIDTH } from '../../theme/layout';
-import { PriceFeedBanner } from '../shared/PriceFeedBanner';
+import { PriceFeedBanner } from '../common/PriceFeedBanner';
 import { EmptyAlertsView } from './emptyStates';
 import { EventSections } from './EventSections';
 import { PermissionBanner } from './PermissionBanner';

@@ -10,7 +10,7 @@ import { TextButton } from '../../components/TextButton';
 import { NOT_ADVICE_LINE } from '../../format/labels';
 import { useSetting } from '../../state/hooks/useUserData';
 import { spacing } from '../../theme/layout';
-import { PriceRefreshControl } from '../shared/PriceRefreshControl';
+import { PriceRefreshControl } from '../common/PriceRefreshControl';
 import { AlertRow } from './AlertRow';
 import { EmptyAlertSection, EmptySignalSection } from './emptyStates';
 import type { ListItem } from './listItems';

@@ -6,7 +6,7 @@ import { Banner } from '../../components/Banner';
 import { useStoreState } from '../../state/hooks/useStoreSelector';
 import { useStores } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
-import { useActionRunner } from '../shared/useActionRunner';
+import { useActionRunner } from '../common/useActionRunner';
 
 /** `isPermissionNeeded` covers an unanswered prompt, as with alerts restored to a new device. */
 export function PermissionBanner({

@@ -12,7 +12,7 @@ import type { UserData } from '../../engine/userData';
 import { formatTimeframeList } from '../../format/alertText';
 import { useUserData } from '../../state/hooks/useUserData';
 import { spacing } from '../../theme/layout';
-import { EmptyState } from '../shared/EmptyState';
+import { EmptyState } from '../common/EmptyState';
 
 const NO_ALERTS_TEXT = {
   title: 'No alerts yet',

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { FormError } from '../../components/form/FormError';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/layout';
-import { useSubmission } from '../shared/useSubmission';
+import { useSubmission } from '../common/useSubmission';
 
 interface ActionCardProps extends PropsWithChildren {
   title: string;

@@ -11,8 +11,8 @@ import { Text } from '../../components/Text';
 import type { StackScreenProps } from '../../navigation/routes';
 import { exportBackup } from '../../state/actions/backupActions';
 import { useStores } from '../../state/StoresProvider';
-import { IconTile } from '../shared/IconTile';
-import { useRestoreFlow } from '../shared/useRestoreFlow';
+import { IconTile } from '../common/IconTile';
+import { useRestoreFlow } from '../common/useRestoreFlow';
 import { ActionCard } from './ActionCard';
 import { RecordCounts } from './RecordCounts';
 

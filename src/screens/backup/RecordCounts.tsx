@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { useUserData } from '../../state/hooks/useUserData';
 import { radius, spacing } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
-import { BACKUP_CONTENTS } from '../shared/backupContents';
+import { BACKUP_CONTENTS } from '../common/backupContents';
 
 function RecordCount({ collection, label }: (typeof BACKUP_CONTENTS)[number]): ReactNode {
   const recordCount = useUserData((data) => data[collection].length);

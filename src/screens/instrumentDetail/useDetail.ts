@@ -14,7 +14,7 @@ import { TIMEFRAMES, type Timeframe } from '../../engine/timeframe';
 import type { StackRoutes } from '../../navigation/routes';
 import { useSeries } from '../../state/hooks/useSeries';
 import { useSetting } from '../../state/hooks/useUserData';
-import { useQuickAlert } from '../shared/useQuickAlert';
+import { useQuickAlert } from '../common/useQuickAlert';
 import {
   createDetailState,
   reduceDetailState,

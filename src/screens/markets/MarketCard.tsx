@@ -15,7 +15,7 @@ import { usePrice } from '../../state/hooks/usePrice';
 import { useSeries, useSeriesDemand, type SeriesView } from '../../state/hooks/useSeries';
 import { useSetting } from '../../state/hooks/useUserData';
 import { radius } from '../../theme/layout';
-import { describePrice } from '../shared/describePrice';
+import { describePrice } from '../common/describePrice';
 import { formatCardLine } from './cardText';
 import { MarketCardBody } from './MarketCardBody';
 import { useInstrumentActions, type InstrumentActions } from './useInstrumentActions';

@@ -12,8 +12,8 @@ import { Text } from '../../components/Text';
 import type { Instrument } from '../../engine/instrument';
 import type { PriceView } from '../../state/hooks/usePrice';
 import { spacing } from '../../theme/layout';
-import { InstrumentSparkline } from '../shared/InstrumentSparkline';
-import { LastPrice } from '../shared/LastPrice';
+import { InstrumentSparkline } from '../common/InstrumentSparkline';
+import { LastPrice } from '../common/LastPrice';
 
 interface MarketCardBodyProps {
   instrument: Instrument;

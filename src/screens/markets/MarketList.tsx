@@ -7,7 +7,7 @@ import type { Instrument } from '../../engine/instrument';
 import { useSeriesDemand } from '../../state/hooks/useSeries';
 import { useSetting } from '../../state/hooks/useUserData';
 import { spacing } from '../../theme/layout';
-import { PriceRefreshControl } from '../shared/PriceRefreshControl';
+import { PriceRefreshControl } from '../common/PriceRefreshControl';
 import { MarketCard } from './MarketCard';
 import { useSortedInstruments } from './useSortedInstruments';
 

@@ -8,11 +8,11 @@ import { SegmentedControl, type Segment } from '../../components/SegmentedContro
 import { capitalizeText } from '../../format/text';
 import type { MarketsView } from '../../navigation/routes';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/layout';
+import { AddInstrumentButton } from '../common/AddInstrumentButton';
+import { describeFeedAge } from '../common/priceFeed';
+import { useManualRefresh } from '../common/useManualRefresh';
+import { usePriceFeed } from '../common/usePriceFeed';
 import { PortfolioHeaderActions } from '../portfolio/PortfolioHeaderActions';
-import { AddInstrumentButton } from '../shared/AddInstrumentButton';
-import { describeFeedAge } from '../shared/priceFeed';
-import { useManualRefresh } from '../shared/useManualRefresh';
-import { usePriceFeed } from '../shared/usePriceFeed';
 
 /** From this window width, the view switch fits beside the title. */
 const INLINE_SWITCH_MIN_WIDTH = 700;

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useUserData } from '../../state/hooks/useUserData';
+import { EmptyWatchlist } from '../common/EmptyWatchlist';
+import { PriceFeedBanner } from '../common/PriceFeedBanner';
 import { PortfolioView } from '../portfolio/PortfolioView';
-import { EmptyWatchlist } from '../shared/EmptyWatchlist';
-import { PriceFeedBanner } from '../shared/PriceFeedBanner';
 import { MarketsHeader } from './MarketsHeader';
 import { WatchlistView } from './WatchlistView';
 

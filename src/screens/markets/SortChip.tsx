@@ -11,7 +11,7 @@ import { useSheet } from '../../components/sheet/SheetProvider';
 import { MARKET_SORTS, type MarketSort } from '../../engine/userData';
 import type { StackNavigation } from '../../navigation/routes';
 import { useSetting } from '../../state/hooks/useUserData';
-import { useSettingsUpdater } from '../shared/useSettingsUpdater';
+import { useSettingsUpdater } from '../common/useSettingsUpdater';
 
 const SORT_TEXTS: Record<MarketSort, { title: string; subtitle: string }> = {
   manual: { title: 'My order', subtitle: 'As you arranged the list' },

@@ -6,8 +6,8 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { useSetting, useUserData } from '../../state/hooks/useUserData';
 import { spacing } from '../../theme/layout';
-import { EmptyState } from '../shared/EmptyState';
-import { ScoreTimeframeChip } from '../shared/ScoreTimeframeChip';
+import { EmptyState } from '../common/EmptyState';
+import { ScoreTimeframeChip } from '../common/ScoreTimeframeChip';
 import { MarketList } from './MarketList';
 import { SortChip } from './SortChip';
 

@@ -12,8 +12,8 @@ import type { StackNavigation } from '../../navigation/routes';
 import { deleteInstrument, setFavourite } from '../../state/actions/instrumentActions';
 import { useStores } from '../../state/StoresProvider';
 import { playHaptic } from '../../theme/haptics';
-import { useActionRunner } from '../shared/useActionRunner';
-import { useMenuSheet } from '../shared/useMenuSheet';
+import { useActionRunner } from '../common/useActionRunner';
+import { useMenuSheet } from '../common/useMenuSheet';
 
 export interface InstrumentActions {
   favouriteLabel: string;

@@ -19,9 +19,9 @@ import { usePrice, type PriceView } from '../../state/hooks/usePrice';
 import { useSeries } from '../../state/hooks/useSeries';
 import { useSetting } from '../../state/hooks/useUserData';
 import { spacing } from '../../theme/layout';
-import { describePrice } from '../shared/describePrice';
-import { InstrumentSparkline } from '../shared/InstrumentSparkline';
-import { LastPrice } from '../shared/LastPrice';
+import { describePrice } from '../common/describePrice';
+import { InstrumentSparkline } from '../common/InstrumentSparkline';
+import { LastPrice } from '../common/LastPrice';
 import { CloudDots, describeCloudPositions } from './CloudDots';
 
 /** Shows the change of a live price, or else why the price is not live. */

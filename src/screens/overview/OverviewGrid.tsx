@@ -6,7 +6,7 @@ import type { Instrument } from '../../engine/instrument';
 import { TIMEFRAMES } from '../../engine/timeframe';
 import { useSeriesDemand } from '../../state/hooks/useSeries';
 import { spacing } from '../../theme/layout';
-import { PriceRefreshControl } from '../shared/PriceRefreshControl';
+import { PriceRefreshControl } from '../common/PriceRefreshControl';
 import { getGridLayout } from './gridLayout';
 import { OverviewCell } from './OverviewCell';
 

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import type { StackNavigation } from '../../navigation/routes';
 import { useSetting, useUserData } from '../../state/hooks/useUserData';
 import { playHaptic } from '../../theme/haptics';
-import { useSettingsUpdater } from '../shared/useSettingsUpdater';
+import { useSettingsUpdater } from '../common/useSettingsUpdater';
 
 export function PortfolioHeaderActions(): ReactNode {
   const navigation = useNavigation<StackNavigation>();

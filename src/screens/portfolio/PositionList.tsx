@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { AssetFilter } from '../../engine/instrument';
 import { groupPositionsByCurrency, type PositionData } from '../../engine/portfolio/currencyGroups';
 import { spacing } from '../../theme/layout';
-import { PriceRefreshControl } from '../shared/PriceRefreshControl';
+import { PriceRefreshControl } from '../common/PriceRefreshControl';
 import { PositionListRow, type PositionListItem } from './PositionListRow';
 import { usePositionData } from './usePositionData';
 

@@ -15,10 +15,10 @@ import type { StackNavigation } from '../../navigation/routes';
 import { deletePosition } from '../../state/actions/positionActions';
 import { usePrice } from '../../state/hooks/usePrice';
 import { useStores } from '../../state/StoresProvider';
-import { PositionFigures } from '../shared/PositionFigures';
-import { useActionRunner } from '../shared/useActionRunner';
-import { useAmountOptions } from '../shared/useAmountOptions';
-import { usePositionDeleteConfirmation } from '../shared/usePositionDeleteConfirmation';
+import { PositionFigures } from '../common/PositionFigures';
+import { useActionRunner } from '../common/useActionRunner';
+import { useAmountOptions } from '../common/useAmountOptions';
+import { usePositionDeleteConfirmation } from '../common/usePositionDeleteConfirmation';
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'openChart', label: 'Open chart' },

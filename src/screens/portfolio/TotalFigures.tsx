@@ -14,7 +14,7 @@ import {
 import { TONES } from '../../theme/colors';
 import { radius, spacing } from '../../theme/layout';
 import { typography } from '../../theme/typography';
-import { useAmountOptions } from '../shared/useAmountOptions';
+import { useAmountOptions } from '../common/useAmountOptions';
 import type { TotalView } from './useTotals';
 
 interface TotalFiguresProps {

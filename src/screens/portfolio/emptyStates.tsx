@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import type { AssetFilter } from '../../engine/instrument';
 import type { StackNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/layout';
-import { EmptyState } from '../shared/EmptyState';
+import { EmptyState } from '../common/EmptyState';
 
 export function EmptyPortfolio(): ReactNode {
   const navigation = useNavigation<StackNavigation>();

@@ -10,8 +10,8 @@ import type { Position } from '../../engine/userData';
 import type { StackScreenProps } from '../../navigation/routes';
 import { deletePosition, savePosition } from '../../state/actions/positionActions';
 import { useStores } from '../../state/StoresProvider';
-import { useEditorSubmission } from '../shared/useEditorSubmission';
-import { usePositionDeleteConfirmation } from '../shared/usePositionDeleteConfirmation';
+import { useEditorSubmission } from '../common/useEditorSubmission';
+import { usePositionDeleteConfirmation } from '../common/usePositionDeleteConfirmation';
 import { PositionFields } from './PositionFields';
 import { usePositionForm } from './usePositionForm';
 

@@ -7,7 +7,7 @@ import { getInstrumentId, type InstrumentDraft } from '../../engine/instrument';
 import { MAX_NOTE_LENGTH } from '../../engine/userData';
 import { useInstrument } from '../../state/hooks/useUserData';
 import { spacing } from '../../theme/layout';
-import { InstrumentField } from '../shared/InstrumentField';
+import { InstrumentField } from '../common/InstrumentField';
 import { BrokerField } from './BrokerField';
 import { CurrencyField } from './CurrencyField';
 import { OptionalTextField, PriceField, QuantityField } from './inputFields';

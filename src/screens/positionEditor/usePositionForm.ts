@@ -12,7 +12,7 @@ import {
 } from '../../format/positionForm';
 import type { StackRoutes } from '../../navigation/routes';
 import { useInstrument } from '../../state/hooks/useUserData';
-import type { EditorForm } from '../shared/useEditorSubmission';
+import type { EditorForm } from '../common/useEditorSubmission';
 
 export interface PositionForm extends PositionFormResult, EditorForm<PositionDraft> {
   values: PositionFormValues;

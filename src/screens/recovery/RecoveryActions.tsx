@@ -12,8 +12,8 @@ import { exportRawData, resetUserData } from '../../state/actions/backupActions'
 import { useStores } from '../../state/StoresProvider';
 import type { LoadFailure } from '../../state/userDataStore';
 import { spacing } from '../../theme/layout';
-import { useRestoreFlow } from '../shared/useRestoreFlow';
-import { useSubmission } from '../shared/useSubmission';
+import { useRestoreFlow } from '../common/useRestoreFlow';
+import { useSubmission } from '../common/useSubmission';
 
 export function RecoveryActions({ rawText }: Pick<LoadFailure, 'rawText'>): ReactNode {
   const stores = useStores();

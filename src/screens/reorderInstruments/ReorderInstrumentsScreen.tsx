@@ -10,7 +10,7 @@ import { updateSettings } from '../../state/actions/settingsActions';
 import { useSetting, useUserData } from '../../state/hooks/useUserData';
 import { useStores } from '../../state/StoresProvider';
 import { MAX_COLUMN_WIDTH } from '../../theme/layout';
-import { useActionRunner } from '../shared/useActionRunner';
+import { useActionRunner } from '../common/useActionRunner';
 import { ROW_HEIGHT } from './dragGeometry';
 import { ReorderRow } from './ReorderRow';
 import { useDragList } from './useDragList';

@@ -16,7 +16,7 @@ import { SymbolText } from '../../components/SymbolText';
 import { Text } from '../../components/Text';
 import type { Instrument } from '../../engine/instrument';
 import { radius, spacing } from '../../theme/layout';
-import { useMenuSheet } from '../shared/useMenuSheet';
+import { useMenuSheet } from '../common/useMenuSheet';
 import { ROW_HEIGHT } from './dragGeometry';
 import type { DragList } from './useDragList';
 import { useRowDrag } from './useRowDrag';

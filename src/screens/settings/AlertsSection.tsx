@@ -13,9 +13,9 @@ import type { PermissionStatus } from '../../notifications/notifier';
 import { useStoreState } from '../../state/hooks/useStoreSelector';
 import { useSetting } from '../../state/hooks/useUserData';
 import { useStores } from '../../state/StoresProvider';
-import { IconTile } from '../shared/IconTile';
-import { useActionRunner } from '../shared/useActionRunner';
-import { useSettingsUpdater } from '../shared/useSettingsUpdater';
+import { IconTile } from '../common/IconTile';
+import { useActionRunner } from '../common/useActionRunner';
+import { useSettingsUpdater } from '../common/useSettingsUpdater';
 import { SignalTimeframesRow } from './SignalTimeframesRow';
 
 const PERMISSION_TEXTS: Record<PermissionStatus, { value: string; subtitle?: string }> = {

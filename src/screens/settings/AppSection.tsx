@@ -10,7 +10,7 @@ import { ListRow } from '../../components/list/ListRow';
 import { ListSection } from '../../components/list/ListSection';
 import { Text } from '../../components/Text';
 import type { StackNavigation } from '../../navigation/routes';
-import { IconTile } from '../shared/IconTile';
+import { IconTile } from '../common/IconTile';
 
 export function AppSection(): ReactNode {
   const navigation = useNavigation<StackNavigation>();

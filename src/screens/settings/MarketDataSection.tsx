@@ -16,9 +16,9 @@ import type { StackNavigation } from '../../navigation/routes';
 import { useStoreState } from '../../state/hooks/useStoreSelector';
 import { useSetting } from '../../state/hooks/useUserData';
 import { useStores } from '../../state/StoresProvider';
-import { formatStockKeyState } from '../shared/formatStockKeyState';
-import { IconTile } from '../shared/IconTile';
-import { useSettingsUpdater } from '../shared/useSettingsUpdater';
+import { formatStockKeyState } from '../common/formatStockKeyState';
+import { IconTile } from '../common/IconTile';
+import { useSettingsUpdater } from '../common/useSettingsUpdater';
 
 function DefaultSourceRow(): ReactNode {
   const defaultSource = useSetting('defaultSource');

@@ -11,8 +11,8 @@ import { TIMEFRAME_LABELS, TIMEFRAME_SPOKEN_LABELS } from '../../format/labels';
 import { setSignalTimeframe } from '../../state/actions/settingsActions';
 import { useSetting } from '../../state/hooks/useUserData';
 import { useStores } from '../../state/StoresProvider';
-import { IconTile } from '../shared/IconTile';
-import { useActionRunner } from '../shared/useActionRunner';
+import { IconTile } from '../common/IconTile';
+import { useActionRunner } from '../common/useActionRunner';
 
 /** On recorded crypto candles, `detectSignals` finds one signal in 5 to 9 candles. */
 const SIGNAL_FREQUENCIES: Record<Timeframe, string> = {

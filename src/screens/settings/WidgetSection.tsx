@@ -10,8 +10,8 @@ import { ASSET_FILTER_LABELS } from '../../format/labels';
 import { useSetting } from '../../state/hooks/useUserData';
 import { useStores } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
-import { IconTile } from '../shared/IconTile';
-import { useSettingsUpdater } from '../shared/useSettingsUpdater';
+import { IconTile } from '../common/IconTile';
+import { useSettingsUpdater } from '../common/useSettingsUpdater';
 
 const FILTER_SEGMENTS = ASSET_FILTERS.map((value) => ({
   value,

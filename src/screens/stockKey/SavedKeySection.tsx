@@ -12,9 +12,9 @@ import { useToast } from '../../components/Toast';
 import { UserFacingError } from '../../engine/UserFacingError';
 import { useStoreState } from '../../state/hooks/useStoreSelector';
 import { useStores } from '../../state/StoresProvider';
-import { formatStockKeyState } from '../shared/formatStockKeyState';
-import { IconTile } from '../shared/IconTile';
-import { useActionRunner } from '../shared/useActionRunner';
+import { formatStockKeyState } from '../common/formatStockKeyState';
+import { IconTile } from '../common/IconTile';
+import { useActionRunner } from '../common/useActionRunner';
 
 /** The masked key and its Remove button. Without a stored key it renders nothing. */
 export function SavedKeySection({ onRemoved }: { onRemoved: () => void }): ReactNode {

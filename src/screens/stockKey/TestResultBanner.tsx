@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import type { StockKeyTestResult } from '../../state/actions/settingsActions';
-import { describeError } from '../shared/describeError';
+import { describeError } from '../common/describeError';
 
 export function TestResultBanner({ result }: { result: StockKeyTestResult }): ReactNode {
   switch (result.status) {

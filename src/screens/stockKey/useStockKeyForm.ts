@@ -10,8 +10,8 @@ import {
 } from '../../state/actions/settingsActions';
 import { useStores } from '../../state/StoresProvider';
 import { playHaptic } from '../../theme/haptics';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
-import { useSubmission } from '../shared/useSubmission';
+import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useSubmission } from '../common/useSubmission';
 import { validateApiKeyField } from './apiKeyField';
 
 type StockKeyAction = 'test' | 'save';

@@ -13,8 +13,8 @@ import { describePosition } from '../../../format/portfolio';
 import type { StackNavigation } from '../../../navigation/routes';
 import { usePrice } from '../../../state/hooks/usePrice';
 import { useUserData } from '../../../state/hooks/useUserData';
-import { PositionFigures } from '../../shared/PositionFigures';
-import { useAmountOptions } from '../../shared/useAmountOptions';
+import { PositionFigures } from '../../common/PositionFigures';
+import { useAmountOptions } from '../../common/useAmountOptions';
 
 function PositionRow(entry: PositionEntry): ReactNode {
   const { position } = entry;

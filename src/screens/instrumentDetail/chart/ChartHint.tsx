@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { useSetting } from '../../../state/hooks/useUserData';
-import { useSettingsUpdater } from '../../shared/useSettingsUpdater';
+import { useSettingsUpdater } from '../../common/useSettingsUpdater';
 
 const HOLD_HINT = {
   title: 'Hold the chart for exact values',

@@ -15,7 +15,7 @@ import { formatTimestamp } from '../../../format/time';
 import type { MarketErrorKind } from '../../../market/MarketError';
 import type { StackNavigation } from '../../../navigation/routes';
 import { useSetting } from '../../../state/hooks/useUserData';
-import { useManualRefresh } from '../../shared/useManualRefresh';
+import { useManualRefresh } from '../../common/useManualRefresh';
 import { useSourcePicker } from '../header/useSourcePicker';
 import { describeChartProblem, type ChartProblem, type ChartRemedy } from './chartProblem';
 

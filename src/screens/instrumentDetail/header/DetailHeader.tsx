@@ -15,7 +15,7 @@ import { setFavourite } from '../../../state/actions/instrumentActions';
 import { usePrice } from '../../../state/hooks/usePrice';
 import { useStores } from '../../../state/StoresProvider';
 import { spacing } from '../../../theme/layout';
-import { useActionRunner } from '../../shared/useActionRunner';
+import { useActionRunner } from '../../common/useActionRunner';
 import type { Detail } from '../useDetail';
 import { useIsWideWindow } from '../useIsWideWindow';
 import { InstrumentTitle } from './InstrumentTitle';

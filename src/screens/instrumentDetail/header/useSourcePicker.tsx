@@ -14,7 +14,7 @@ import { setPrimarySource } from '../../../state/actions/instrumentActions';
 import { useSymbolLists } from '../../../state/hooks/useSymbolLists';
 import { useSetting } from '../../../state/hooks/useUserData';
 import { useStores } from '../../../state/StoresProvider';
-import { useActionRunner } from '../../shared/useActionRunner';
+import { useActionRunner } from '../../common/useActionRunner';
 
 const UNAVAILABLE_LOGO_OPACITY = 0.4;
 
