@@ -7,5 +7,5 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   ios: { supportsTablet: true },
-  web: { favicon: `../${expo.icon}` },
+  web: { favicon: require.resolve(`../${expo.icon}`) },
 };
