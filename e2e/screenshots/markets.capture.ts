@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { getButton, tapButton, tapDevControls } from '../support/app';
 import { captureStates } from '../support/captureStates';
-import { getPointIn, holdAndDrag } from '../support/touch';
 
 function waitForScores(page: Page) {
   return getButton(page, /^SOL\/USDT, .*score \d+/).waitFor();
@@ -25,7 +24,8 @@ captureStates('markets list', async (page, captureState) => {
 
 captureStates('markets card actions', async (page, captureState) => {
   await waitForScores(page);
-  await holdAndDrag(page, await getPointIn(getButton(page, /^SOL\/USDT, /), 0.5, 0.4));
+  // A mouse holds the card: emulated touch ends a hold with a click, which would hit the backdrop.
+  await getButton(page, /^SOL\/USDT, /).click({ delay: 1000 });
   await getButton(page, 'Delete').waitFor();
   await captureState('markets-card-menu');
 
